@@ -1,0 +1,13 @@
+// Engine calls that measure a photo. Coordinates are in its pixels, after the EXIF orientation.
+import type { Quad, Size } from "../geometry";
+
+export interface PageFinding {
+  size: Size;
+  /** The page, adjusted so that its text lines come out level; null when unsure. */
+  corners: Quad | null;
+  blurred: boolean;
+}
+
+export interface FinderCalls {
+  findPage(input: { path: string }): PageFinding;
+}

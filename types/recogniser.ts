@@ -1,0 +1,21 @@
+// The device's text recogniser. Boxes are in the picture's pixels.
+import type { Language } from "./library";
+import type { Line } from "./text";
+
+export type Script = "latin" | "devanagari";
+
+export interface RecognisedLine extends Line {
+  /** From 0 to 1; null where the platform gives none. */
+  confidence: number | null;
+  /** Degrees clockwise from left-to-right; null where the platform gives none. */
+  angle: number | null;
+}
+
+export interface RecognisedBlock {
+  lines: RecognisedLine[];
+}
+
+export interface Recogniser {
+  /** Reads a stored JPEG with one script's model. `languages` are all that the user chose. */
+  read(path: string, script: Script, languages: Language[]): Promise<RecognisedBlock[]>;
+}
