@@ -1,0 +1,5 @@
+import type { ShapingCalls } from "@/types/calls/shaping";
+
+import type { Handlers } from "../task";
+
+export const shapingHandlers = {} as Handlers<ShapingCalls>;
