@@ -1,0 +1,9 @@
+export { getDocument, getPages, updateDocument } from "./records";
+export { deleteDocuments } from "./remove";
+export {
+  addDocument,
+  type Edition,
+  type NewDocument,
+  type NewPage,
+  rebuildDocument,
+} from "./store";
