@@ -1,0 +1,25 @@
+// The buttons that close an editing screen, clear of the home bar.
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useTheme } from "@/hooks/useTheme";
+
+import type { ButtonProps } from "./Button";
+import { ButtonRow } from "./ButtonRow";
+
+export function Footer({ buttons }: { buttons: ButtonProps[] }) {
+  const { colors } = useTheme();
+  const paddingBottom = useSafeAreaInsets().bottom + 12;
+  return (
+    <View
+      style={[
+        styles.footer,
+        { paddingBottom, backgroundColor: colors.card, borderColor: colors.border },
+      ]}
+    >
+      <ButtonRow buttons={buttons} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { padding: 12, borderTopWidth: 1 } });

@@ -1,0 +1,46 @@
+// All text, in the bundled face that suits its script.
+import { Children, type ReactNode, isValidElement } from "react";
+import { Text as NativeText, type TextProps } from "react-native";
+
+import { useTheme } from "@/hooks/useTheme";
+
+import { typeFor, type Weight } from "./fonts";
+
+interface Props extends TextProps {
+  size?: number;
+  weight?: Weight;
+  color?: string;
+  /** The quieter colour of hints and facts. */
+  soft?: boolean;
+  centred?: boolean;
+}
+
+function wordsOf(children: ReactNode): string {
+  return Children.toArray(children)
+    .map((child) => (isValidElement<TextProps>(child) ? wordsOf(child.props.children) : child))
+    .join("");
+}
+
+export function Text({
+  size = 15,
+  weight = "regular",
+  color,
+  soft,
+  centred,
+  style,
+  ...rest
+}: Props) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...rest}
+      style={[
+        typeFor(wordsOf(rest.children), size, weight),
+        { color: color ?? (soft ? colors.softText : colors.text) },
+        centred && { textAlign: "center" },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,8 @@
+export { choose } from "./choose";
+export { Dialog } from "./Dialog";
+export { type MenuItem, showMenu } from "./menu";
+export { OverlayHost } from "./OverlayHost";
+export { withProgress } from "./progress";
+export { attempt, confirm, inform } from "./questions";
+export { Sheet } from "./Sheet";
+export { hideToast, present, toast } from "./store";

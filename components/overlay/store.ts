@@ -1,0 +1,46 @@
+// What is drawn above the screens. It is never a Modal, which breaks iOS pickers opened from it.
+import type { ReactNode } from "react";
+import { Keyboard } from "react-native";
+import { create } from "zustand";
+
+interface Layer {
+  id: number;
+  content: ReactNode;
+}
+
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
+interface Overlay {
+  layers: Layer[];
+  toast: { id: number; text: string; action?: ToastAction } | null;
+}
+
+export const useOverlay = create<Overlay>(() => ({ layers: [], toast: null }));
+
+let nextId = 0;
+
+/** Shows a dialog, sheet or menu until it calls `close`, and gives what it closed with. */
+export function present<Answer = void>(
+  draw: (close: (answer?: Answer) => void) => ReactNode,
+): Promise<Answer | undefined> {
+  Keyboard.dismiss();
+  return new Promise((resolve) => {
+    const id = nextId++;
+    const content = draw((answer) => {
+      useOverlay.setState(({ layers }) => ({ layers: layers.filter((layer) => layer.id !== id) }));
+      resolve(answer);
+    });
+    useOverlay.setState(({ layers }) => ({ layers: [...layers, { id, content }], toast: null }));
+  });
+}
+
+export function toast(text: string, action?: ToastAction): void {
+  useOverlay.setState({ toast: { id: nextId++, text, action } });
+}
+
+export function hideToast(): void {
+  useOverlay.setState({ toast: null });
+}

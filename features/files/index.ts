@@ -1,0 +1,6 @@
+export const filesScreens = {};
+
+/** Mounted once, inside the lock and the navigation container. */
+export function IncomingFiles() {
+  return null;
+}

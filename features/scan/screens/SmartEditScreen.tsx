@@ -1,0 +1,3 @@
+export function SmartEditScreen() {
+  return null;
+}

@@ -1,0 +1,25 @@
+// Dates and sizes in the app's language, with the Latin digits that forms and bills use.
+import { useTranslation } from "react-i18next";
+
+import { formatBytes } from "@/core/format/bytes";
+
+function formatsFor(language: string) {
+  const dated = (options: Intl.DateTimeFormatOptions) => {
+    const format = new Intl.DateTimeFormat(`${language}-IN-u-nu-latn`, options);
+    return (date: string | Date) => format.format(new Date(date));
+  };
+  return {
+    date: dated({ day: "numeric", month: "short", year: "numeric" }),
+    time: dated({ hour: "numeric", minute: "2-digit" }),
+    bytes: formatBytes,
+  };
+}
+
+/** Hermes is slow to make a formatter, so a list's rows share them. */
+const made: Record<string, ReturnType<typeof formatsFor>> = {};
+
+const sharedFormats = (language: string) => (made[language] ??= formatsFor(language));
+
+export function useFormat() {
+  return sharedFormats(useTranslation().i18n.language);
+}
