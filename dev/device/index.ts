@@ -1,0 +1,28 @@
+// The browser as a device. It has no PDF view of its own, so the Viewer's page list shows all.
+import type { Device } from "@/types/device";
+
+import { camera } from "./camera";
+import { engine } from "./engine";
+import { lock } from "./lock";
+import { notifications } from "./notifications";
+import { pickers } from "./pickers";
+import { recogniser } from "./recogniser";
+import { sharing } from "./sharing";
+import { createStorage } from "./storage";
+import { system } from "./system";
+
+export async function createBrowserDevice(): Promise<Device> {
+  const storage = await createStorage();
+  return {
+    ...storage,
+    recogniser,
+    engine,
+    camera,
+    Reader: null,
+    pickers,
+    sharing,
+    notifications,
+    lock,
+    system,
+  };
+}
