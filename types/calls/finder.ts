@@ -1,5 +1,5 @@
 // Engine calls that measure a photo. Coordinates are in its pixels, after the EXIF orientation.
-import type { Quad, Size } from "../geometry";
+import type { Quad, Rect, Size } from "../geometry";
 
 export interface PageFinding {
   size: Size;
@@ -10,4 +10,6 @@ export interface PageFinding {
 
 export interface FinderCalls {
   findPage(input: { path: string }): PageFinding;
+  /** The square of a flattened page that holds the most writing; null on a blank page. */
+  findInk(input: { path: string }): Rect | null;
 }
