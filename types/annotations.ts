@@ -17,9 +17,12 @@ interface Placed {
   turn?: Rotation;
 }
 
-export type Mark =
-  | (Placed & { kind: "highlight" | "underline" })
-  | (Placed & { kind: "text"; text: string; fontSize: number })
-  | (Placed & { kind: "pen" | "signature"; ink: Ink });
+export type LineMark = Placed & { kind: "highlight" | "underline" };
+
+export type TextMark = Placed & { kind: "text"; text: string; fontSize: number };
+
+export type InkMark = Placed & { kind: "pen" | "signature"; ink: Ink };
+
+export type Mark = LineMark | TextMark | InkMark;
 
 export type Annotation = Mark & { id: string; pageId: string; createdAt: string };

@@ -1,0 +1,2 @@
+export { moveMark } from "./move";
+export { inkPath, textFrame, underlineBar } from "./shapes";
