@@ -1,0 +1,69 @@
+// Streams stored files into one ordinary ZIP, in flat memory.
+import { Zip, ZipPassThrough } from "fflate";
+
+import { MB } from "@/constants/limits";
+import { createPacer, Refusal } from "@/core/jobs";
+import type { Job } from "@/types/jobs";
+
+import type { Context } from "../context";
+import { requireSpace } from "../storage";
+import { SLICE_BYTES } from "./slices";
+
+export interface NewEntry {
+  /** Its path inside the archive. */
+  name: string;
+  path: string;
+}
+
+/** An ordinary ZIP counts its entries in 16 bits and its bytes in 32. */
+const MAX_ENTRIES = 65_000;
+export const MAX_ARCHIVE_BYTES = 4000 * MB;
+
+async function sizeOf({ files }: Context, path: string): Promise<number> {
+  const size = await files.size(path);
+  if (size === null) throw new Refusal("errors.missingFile");
+  return size;
+}
+
+/** Nothing is deflated: PDFs and JPEGs would gain little, at a great cost on a phone. */
+export async function writeZip(
+  ctx: Context,
+  to: string,
+  entries: NewEntry[],
+  job: Job = {},
+): Promise<void> {
+  const pace = createPacer(job.signal);
+  const sized = [];
+  for (const entry of entries) {
+    sized.push({ ...entry, size: await sizeOf(ctx, entry.path) });
+    await pace();
+  }
+  const total = sized.reduce((sum, { size }) => sum + size, 0);
+  if (total > MAX_ARCHIVE_BYTES || entries.length > MAX_ENTRIES)
+    throw new Refusal("errors.archiveTooLarge");
+  await requireSpace(ctx, total);
+
+  const output: Uint8Array[] = [];
+  const zip = new Zip((error, bytes) => {
+    if (error) throw error;
+    output.push(bytes);
+  });
+  const flush = async () => {
+    for (const bytes of output.splice(0)) await ctx.files.append(to, bytes);
+  };
+
+  let done = 0;
+  for (const { name, path, size } of sized) {
+    const entry = new ZipPassThrough(name);
+    zip.add(entry);
+    for (let offset = 0; offset === 0 || offset < size; offset += SLICE_BYTES) {
+      const slice = await ctx.files.read(path, { offset, length: SLICE_BYTES });
+      entry.push(slice, offset + SLICE_BYTES >= size);
+      job.onProgress?.({ done: (done += slice.length), total });
+      await flush();
+      await pace();
+    }
+  }
+  zip.end();
+  await flush();
+}
