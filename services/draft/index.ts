@@ -1,3 +1,2 @@
-import type { Context } from "../context";
-
-export async function resumeDraft(_ctx: Context): Promise<void> {}
+export { changeRecipe } from "./changes";
+export { draftStore, pagesOf, mirrorDraft as resumeDraft } from "./store";
