@@ -10,7 +10,7 @@ export interface PdfFacts {
 export interface PageView {
   path: string;
   index: number;
-  /** Pixels to the point. */
+  /** Pixels to the point. A picture that would pass 16 megapixels comes out smaller. */
   scale: number;
   /** A part of the page; all of it by default. */
   area?: Rect;

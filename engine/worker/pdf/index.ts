@@ -1,5 +1,52 @@
-import type { PdfCalls } from "@/types/calls/pdf";
+// The engine's PDF calls, on PDFium.
+import { fromByteArray } from "base64-js";
 
-import type { Handlers } from "../task";
+import { MIME } from "@/constants/files";
+import type { PageView, PdfCalls } from "@/types/calls/pdf";
 
-export const pdfHandlers = {} as Handlers<PdfCalls>;
+import { encodeJpeg } from "../pixels";
+import type { Handlers, Task } from "../task";
+import { sizeOf, withPage } from "./document";
+import { readGlyphs } from "./glyphs";
+import { inspect } from "./inspect";
+import { gatherLines } from "./lines";
+import { draw } from "./render";
+import { withPdf } from "./shelf";
+import { gatherPages, rewritePdf } from "./write";
+
+/** The lowest at which small print shows no fringes at a phone's pixel density. */
+const SCREEN_QUALITY = 0.85;
+
+function drawView(task: Task, view: PageView): Promise<ImageData> {
+  return withPdf(task, view.path, (pdf) => withPage(pdf, view.index, (page) => draw(page, view)));
+}
+
+export const pdfHandlers: Handlers<PdfCalls> = {
+  inspectPdf: ({ path }, task) => withPdf(task, path, inspect),
+
+  async readTextLayer({ path, indexes }, task) {
+    const pages = [];
+    for (const index of indexes) {
+      const lines = await withPdf(task, path, (pdf) =>
+        withPage(pdf, index, (page) => gatherLines(readGlyphs(page), sizeOf(page))),
+      );
+      pages.push({ index, lines });
+      task.progress(pages.length, indexes.length);
+    }
+    return pages;
+  },
+
+  async showPage(view, task) {
+    const jpeg = await encodeJpeg(await drawView(task, view), SCREEN_QUALITY);
+    return `data:${MIME.jpeg};base64,${fromByteArray(jpeg)}`;
+  },
+
+  async renderPage({ to, quality, ...view }, task) {
+    const pixels = await drawView(task, view);
+    task.write(to, await encodeJpeg(pixels, quality));
+    return { width: pixels.width, height: pixels.height };
+  },
+
+  rewritePdf,
+  gatherPages,
+};

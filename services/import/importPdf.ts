@@ -1,0 +1,75 @@
+// Brings a PDF into the library. The copy is kept byte for byte; its text is indexed afterwards.
+import { explain, Refusal, throwIfCancelled } from "@/core/jobs";
+import { mendName } from "@/core/names";
+import type { OutsideFile } from "@/types/files";
+import type { Job } from "@/types/jobs";
+import type { Document } from "@/types/library";
+
+import type { Context } from "../context";
+import { addDocument, type NewDocument } from "../library";
+import { requireSpace } from "../storage";
+import { writeThumbnail } from "../thumbnails";
+import { checkHeader, checkSize } from "./checks";
+
+interface ImportOptions {
+  /** Whether the pages that need OCR get it by themselves. */
+  ocr: boolean;
+  folderId?: string | null;
+}
+
+/** Copy, check, thumbnail. */
+const STEPS = 3;
+
+async function copyIn(ctx: Context, file: OutsideFile, to: string): Promise<void> {
+  await ctx.files.bringIn(file, to).catch((error: unknown) => {
+    throw explain(error).key === "errors.unexpected" ? new Refusal("import.unreachable") : error;
+  });
+  checkSize((await ctx.files.size(to)) ?? 0);
+  await checkHeader(ctx.files, to);
+}
+
+export async function importPdf(
+  ctx: Context,
+  file: OutsideFile,
+  { folderId = null }: ImportOptions,
+  { signal, onProgress }: Job = {},
+): Promise<Document> {
+  function reach(done: number) {
+    throwIfCancelled(signal);
+    onProgress?.({ done, total: STEPS });
+  }
+
+  reach(0);
+  // Some senders say 0 for a size that they do not know, so only the copy can prove a file empty.
+  if (file.size) {
+    checkSize(file.size);
+    await requireSpace(ctx, file.size);
+  }
+  const id = ctx.device.system.newId();
+  const name = mendName(file.name.replace(/\.pdf\s*$/i, ""));
+  const docDate = new Date().toISOString();
+  const facts: NewDocument = { id, name, docDate, source: "import", folderId };
+
+  return addDocument(ctx, facts, async (folder) => {
+    const [filePath, thumbPath] = [`${folder}/document.pdf`, `${folder}/thumbnail.jpg`];
+    await copyIn(ctx, file, filePath);
+    reach(1);
+    const { pages, signed } = await ctx.engine.call("inspectPdf", { path: filePath }, { signal });
+    facts.signed = signed;
+    reach(2);
+    await writeThumbnail(ctx, filePath, pages[0], thumbPath);
+    reach(3);
+    return {
+      filePath,
+      thumbPath,
+      pages: pages.map((page) => ({
+        ...page,
+        id: ctx.device.system.newId(),
+        imagePath: null,
+        edited: false,
+        picture: null,
+        footer: false,
+      })),
+    };
+  });
+}
