@@ -1,5 +1,5 @@
 // Engine calls that work on a page's pixels.
-import type { Size } from "../geometry";
+import type { Quad, Size } from "../geometry";
 
 /** A JPEG file. */
 export interface PictureLayer extends Size {
@@ -19,9 +19,32 @@ export interface EncodedPage {
   /** Null for plain white paper. */
   ground: PictureLayer | null;
   inks: InkLayer[];
+  /** The size of all the layers' files. */
+  bytes: number;
+}
+
+/** How a flattened page is lit, as a small picture that covers it. */
+export interface Lighting extends Size {
+  /** RGBA as base64: the colour that bare paper would have here, and in A how bare it is. */
+  cells: string;
+  /** The share of the light that the page's darkest ink gives back, from 0 to 1. */
+  ink: number;
+}
+
+export interface EncodeInput {
+  /** A finished page. */
+  path: string;
+  /** What the paths of the layers' files start with. */
+  to: string;
+  /** Keeps the page one JPEG. */
+  plain: boolean;
+  /** A rung of ENCODINGS; the first by default. */
+  level?: number;
+  /** Goes down the rungs until the page is no larger than this, or none is left. */
+  maxBytes?: number;
 }
 
 export interface ImagingCalls {
-  /** Encodes a finished page into files whose paths start with `to`. `plain` keeps it one JPEG. */
-  encodePage(input: { path: string; to: string; plain: boolean }): EncodedPage;
+  measureLight(input: { path: string; corners: Quad | null }): Lighting;
+  encodePage(input: EncodeInput): EncodedPage;
 }
