@@ -44,4 +44,6 @@ export interface Page {
   picture: Rect | null;
   /** Whether the page carries the app's footer. */
   footer: boolean;
+  /** Whether the scan is kept as one JPEG, as an ID card or a page left on Original is. */
+  plain: boolean;
 }

@@ -11,7 +11,9 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Review: undefined;
-  Retake: { pageId: string };
+  /** With `documentId`, the page is a saved one; otherwise it is in the scan under way. */
+  Retake: { pageId: string; documentId?: string };
+  AddPages: { documentId: string };
   Crop: { pageId: string };
   SmartEdit: { pageId: string };
   /** `page` counts from 0; with `query`, the Viewer opens on that page's first hit. */

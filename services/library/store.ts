@@ -9,16 +9,17 @@ import { settleName } from "./naming";
 import { getDocument } from "./records";
 import { documents, pages } from "./tables";
 
-export type NewPage = Omit<Page, "documentId" | "index">;
+export type NewPage = Omit<Page, "documentId" | "index" | "plain"> & Partial<Pick<Page, "plain">>;
 
 /** What a job wrote into the folder that it was given. */
 export interface Edition extends Pick<Document, "filePath" | "thumbPath"> {
   pages: NewPage[];
+  signed?: boolean;
   /** Further writes that must land together with the document, such as its pages' text. */
   alongside?: Commit<void>;
 }
 
-type Known = Omit<Document, "filePath" | "thumbPath" | "pageCount" | "sizeBytes">;
+type Known = Omit<Document, "filePath" | "thumbPath" | "signed" | "pageCount" | "sizeBytes">;
 
 export type NewDocument = Pick<Known, "name" | "docDate" | "source"> & Partial<Known>;
 
@@ -37,18 +38,18 @@ async function sizeOfFolder({ files }: Context, folder: string): Promise<number>
 function storeEdition(ctx: Context, build: Build, describe: Commit<Known>): Promise<Document> {
   const folder = `${FOLDERS.documents}/${ctx.device.system.newId()}`;
   return writeThenCommit(ctx, folder, async () => {
-    const { filePath, thumbPath, pages: built, alongside } = await build(folder);
+    const { filePath, thumbPath, signed = false, pages: built, alongside } = await build(folder);
     const sizeBytes = await sizeOfFolder(ctx, folder);
     return async (tx, drop) => {
       const known = await describe(tx, drop);
       const name = await settleName(ctx, tx, known);
-      const stored = { ...known, ...name, filePath, thumbPath, sizeBytes, pageCount: built.length };
+      const stored = { ...known, ...name, filePath, thumbPath, signed, sizeBytes, pageCount: built.length };
       await documents.insert(tx, [stored], "id");
       await tx.run(
         "DELETE FROM pages WHERE documentId = ? AND id NOT IN (SELECT value FROM json_each(?))",
         [known.id, JSON.stringify(built.map((page) => page.id))],
       );
-      const rows = built.map((page, index) => ({ ...page, documentId: known.id, index }));
+      const rows = built.map((page, index) => ({ plain: false, ...page, documentId: known.id, index }));
       await pages.insert(tx, rows, "id");
       await alongside?.(tx, drop);
       return getDocument(tx, known.id);
@@ -66,7 +67,6 @@ export function addDocument(ctx: Context, facts: NewDocument, build: Build): Pro
       updatedAt: now,
       ocrState: "none",
       ocrLanguages: [],
-      signed: false,
       folderId: null,
       favourite: false,
       lastPage: 0,

@@ -33,4 +33,5 @@ export const pages = defineTable<Page>("pages", {
   edited: "flag",
   picture: "json",
   footer: "flag",
+  plain: "flag",
 });

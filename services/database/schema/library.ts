@@ -44,7 +44,8 @@ CREATE TABLE pages (
   height REAL NOT NULL,
   edited INTEGER NOT NULL,
   picture TEXT,
-  footer INTEGER NOT NULL
+  footer INTEGER NOT NULL,
+  plain INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX pagesByDocument ON pages (documentId, "index");
 `;
