@@ -1,3 +1,3 @@
 export { type Entry, listZip } from "./directory";
 export { extractEntry } from "./extract";
-export { MAX_ARCHIVE_BYTES, type NewEntry, writeZip } from "./write";
+export { type NewEntry, writeZip } from "./write";

@@ -1,7 +1,6 @@
 // Streams stored files into one ordinary ZIP, in flat memory.
 import { Zip, ZipPassThrough } from "fflate";
 
-import { MB } from "@/constants/limits";
 import { createPacer, Refusal } from "@/core/jobs";
 import type { Job } from "@/types/jobs";
 
@@ -14,10 +13,6 @@ export interface NewEntry {
   name: string;
   path: string;
 }
-
-/** An ordinary ZIP counts its entries in 16 bits and its bytes in 32. */
-const MAX_ENTRIES = 65_000;
-export const MAX_ARCHIVE_BYTES = 4000 * MB;
 
 async function sizeOf({ files }: Context, path: string): Promise<number> {
   const size = await files.size(path);
@@ -39,8 +34,6 @@ export async function writeZip(
     await pace();
   }
   const total = sized.reduce((sum, { size }) => sum + size, 0);
-  if (total > MAX_ARCHIVE_BYTES || entries.length > MAX_ENTRIES)
-    throw new Refusal("errors.archiveTooLarge");
   await requireSpace(ctx, total);
 
   const output: Uint8Array[] = [];
