@@ -45,7 +45,7 @@ export function App({ device, onSettled }: Props) {
             )}
             {start.phase === "running" && (
               <Providers ctx={start.ctx}>
-                <LockGate>
+                <LockGate gate={start.gate}>
                   <OverlayHost>
                     <Navigation />
                   </OverlayHost>

@@ -5,12 +5,13 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { FONTS } from "@/components/fonts";
 import { ICON_FONT } from "@/components/Icon";
 import type { Context } from "@/services/context";
+import { type Gate, startBehindGate } from "@/services/lock";
 import { startUp } from "@/services/startup";
 import type { Device } from "@/types/device";
 
 type Start =
   | { phase: "starting" }
-  | { phase: "running"; ctx: Context }
+  | { phase: "running"; ctx: Context; gate: Gate }
   | { phase: "failed"; error: unknown; retry(): void };
 
 export function useStartUp(device: Device, onSettled?: (ctx: Context | null) => void): Start {
@@ -25,8 +26,8 @@ export function useStartUp(device: Device, onSettled?: (ctx: Context | null) => 
     if (start.phase !== "starting") return;
     // A font that fails to load gives way to the system's, and must not stop the app.
     const fonts = loadAsync({ ...FONTS, ...ICON_FONT }).catch(() => {});
-    Promise.all([startUp(device), fonts]).then(
-      ([ctx]) => settle({ phase: "running", ctx }),
+    Promise.all([startBehindGate(device, startUp), fonts]).then(
+      ([started]) => settle({ phase: "running", ...started }),
       (error) => settle({ phase: "failed", error, retry: () => setStart({ phase: "starting" }) }),
     );
   }, [start.phase, device]);

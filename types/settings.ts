@@ -13,6 +13,8 @@ export interface Settings {
   reminderId: string | null;
   /** The language of the screens; null follows the phone. */
   language: Language | null;
+  /** Whether the app has asked, by itself, for leave to notify. It does so once. */
+  askedToNotify: boolean;
   installedAt: string | null;
   lastBackupAt: string | null;
   appLock: boolean;

@@ -1,5 +1,1 @@
-import type { ReactNode } from "react";
-
-export function LockGate({ children }: { children: ReactNode }) {
-  return children;
-}
+export { LockGate } from "./components/LockGate";

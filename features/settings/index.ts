@@ -1,6 +1,6 @@
-export const settingsScreens = {};
+import { AboutScreen } from "./screens/AboutScreen";
+import { SettingsScreen } from "./screens/SettingsScreen";
 
-/** Mounted once, inside the lock and the navigation container. */
-export function ReminderTaps() {
-  return null;
-}
+export { ReminderTaps } from "./components/ReminderTaps";
+
+export const settingsScreens = { Settings: SettingsScreen, About: AboutScreen };

@@ -1,5 +1,5 @@
-export { getDocument, getPages, updateDocument } from "./records";
-export { deleteDocuments } from "./remove";
+export { getDocument, getPages, storageUsed, updateDocument } from "./records";
+export { deleteAllDocuments, deleteDocuments } from "./remove";
 export {
   addDocument,
   type Edition,

@@ -22,3 +22,10 @@ type Facts = Pick<Document, "ocrState" | "ocrLanguages" | "lastPage" | "favourit
 export function updateDocument(db: Queries, id: string, facts: Partial<Facts>): Promise<boolean> {
   return documents.update(db, id, facts);
 }
+
+export async function storageUsed(db: Queries): Promise<{ count: number; bytes: number }> {
+  const [used] = await db.all<{ count: number; bytes: number }>(
+    "SELECT count(*) AS count, total(sizeBytes) AS bytes FROM documents",
+  );
+  return used;
+}

@@ -1,17 +1,31 @@
 // Deletes documents. Their pages, text, index rows and annotations go by cascade.
 import type { Context } from "../context";
+import type { Queries } from "../database";
 import { clearCopies, commitAndDrop } from "../storage";
 import { folderOf } from "./store";
 
-export async function deleteDocuments(ctx: Context, ids: string[]): Promise<void> {
+async function remove(ctx: Context, deleteRows: (tx: Queries) => Promise<{ filePath: string }[]>) {
   await commitAndDrop(ctx, async (tx, drop) => {
-    const gone = await tx.all<{ filePath: string }>(
-      "DELETE FROM documents WHERE id IN (SELECT value FROM json_each(?)) RETURNING filePath",
-      [JSON.stringify(ids)],
-    );
-    for (const document of gone) drop(folderOf(document));
+    for (const document of await deleteRows(tx)) drop(folderOf(document));
   });
   await clearCopies(ctx);
   // The worker may hold one of the files open, but the user need not wait for its turn.
   void ctx.engine.release();
+}
+
+export function deleteDocuments(ctx: Context, ids: string[]): Promise<void> {
+  return remove(ctx, (tx) =>
+    tx.all(
+      "DELETE FROM documents WHERE id IN (SELECT value FROM json_each(?)) RETURNING filePath",
+      [JSON.stringify(ids)],
+    ),
+  );
+}
+
+/** Folders go too, since their names say what was kept in them. */
+export function deleteAllDocuments(ctx: Context): Promise<void> {
+  return remove(ctx, async (tx) => {
+    await tx.run("DELETE FROM folders");
+    return tx.all("DELETE FROM documents RETURNING filePath");
+  });
 }

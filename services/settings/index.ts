@@ -18,6 +18,7 @@ const DEFAULTS: Settings = {
   lastScanAt: null,
   reminderId: null,
   language: null,
+  askedToNotify: false,
   installedAt: null,
   lastBackupAt: null,
   appLock: false,

@@ -33,6 +33,6 @@ export async function startUp(device: Device): Promise<Context> {
   await Promise.allSettled([files.remove(FOLDERS.scratch), clearCopies(ctx)]);
   await resumeDraft(ctx);
   await resumeReading(ctx);
-  await keepReminders(ctx);
+  keepReminders(ctx);
   return ctx;
 }
