@@ -1,3 +1,7 @@
-import type { Context } from "../context";
+export { lineScore } from "@/core/text/plausible";
 
-export async function resumeReading(_ctx: Context): Promise<void> {}
+export { failureStore, readFirst, readingStore, whenRead } from "./progress";
+export { queueReading } from "./queue";
+export { resumeReading, stopReading } from "./reader";
+export { recognise } from "./recognise";
+export { continueReading, readDocument, readPageAgain } from "./requests";

@@ -1,0 +1,53 @@
+// Whether text reads as words, judged by how each script is spelled and with no dictionary.
+import type { RecognisedLine } from "@/types/recogniser";
+import type { Word } from "@/types/text";
+
+const DEVANAGARI_LETTER = /[\u0900-\u0963\u0971-\u097f]/;
+
+const CONSONANT = "[क-ह\u0958-\u095f]\u093c?";
+const VOWEL = "(?:अ[\u0945\u0949]|[ऄ-औॠॲ])";
+const SYLLABLE = `(?:${CONSONANT}\u094d|(?:${CONSONANT}[\u093e-\u094c]?|${VOWEL})[\u0901-\u0903]?)`;
+const DEVANAGARI_WORD = new RegExp(`^(?:${SYLLABLE}|[ऽॐ])+$`);
+
+/** Small letters, perhaps after a capital, or capitals alone. */
+const LATIN_CASE = /^(?:(?:Ma?c)?[A-Z]?[a-z]+|[A-Z]+s?)$/;
+/** No vowel, a pile of consonants, or a pair that neither English nor Indian names have. */
+const UNSPEAKABLE = /^[^aeiouy]{2,}$|[^aeiouy]{6}|q[^uai]|[fvx][jkz]|[jk][fxz]|^[dfgjlmnrtv][jk]/;
+const ABBREVIATION = /^(?:[A-Z]+s?|[A-Z][a-z]{1,2}|st|nd|rd|th|ll|[ckm][gm]|www)$/;
+
+/** What may stand between and around words. */
+const PUNCTUATION = /[-‐-―.,:;!?'‘’"“”()[\]/&%₹$@*+=_•…।॥॰]+|([0-9०-९]+)/;
+const NUMBER = /^[0-9०-९]+$/;
+
+export const hasDevanagari = (text: string): boolean => DEVANAGARI_LETTER.test(text);
+
+function isSpelled(part: string): boolean {
+  if (NUMBER.test(part) || ABBREVIATION.test(part)) return true;
+  if (hasDevanagari(part)) return DEVANAGARI_WORD.test(part.replace(/[\u200c\u200d]/g, ""));
+  const letters = part.normalize("NFKD").replace(/[\u0300-\u036f]/, "");
+  return LATIN_CASE.test(letters) && !UNSPEAKABLE.test(letters.toLowerCase());
+}
+
+const partsOf = (text: string) => text.split(PUNCTUATION).filter(Boolean);
+
+/** The share of the letters and digits that stand in well-formed words, from 0 to 1. */
+export function plausibility(words: Word[]): number {
+  let [spelled, all] = [0, 0];
+  for (const { text } of words) {
+    const parts = partsOf(text);
+    const { length } = parts.join("");
+    all += length;
+    if (parts.every(isSpelled)) spelled += length;
+  }
+  return all === 0 ? 0 : spelled / all;
+}
+
+/** Specks and turned text are read as scraps of a letter or two; real words are longer. */
+const USUAL_WORD_LENGTH = 3.5;
+
+/** The recogniser's confidence in a line, or how plausible it is where there is none. */
+export function lineScore({ words, confidence }: RecognisedLine): number {
+  if (confidence !== null) return confidence;
+  const length = words.reduce((sum, word) => sum + word.text.length, 0) / (words.length || 1);
+  return plausibility(words) * Math.min(1, length / USUAL_WORD_LENGTH);
+}

@@ -1,0 +1,8 @@
+export { movePageText } from "@/core/text/readings";
+
+export { headingOf } from "./heading";
+export { hiddenLines, readPageText, shownLines, writePageText } from "./records";
+export { pageTextSchema } from "./schema";
+
+/** The tables to watch, for a screen that shows a page's text. */
+export const TEXT_TABLES = ["pages", "pageTexts"];
