@@ -1,85 +1,67 @@
-// A page's characters in PDFium's order, each with its box on the page as shown.
+// A page's letters in reading order, each once, with its box on the page as shown.
+import { carryRect } from "@/core/geometry/rects";
 import { addTurn, turnRect } from "@/core/geometry/turns";
 import type { Rect, Rotation } from "@/types/geometry";
 
+import { readRuns } from "./characters";
+import { clusterOf, measureClusters } from "./clusters";
 import type { PdfPage } from "./document";
-import { type Pdfium, readFloats, upTo } from "./pdfium";
+import { readFloats } from "./pdfium";
 
 export interface Glyph {
-  /** Empty for a part of a cluster whose letters have been given already. */
   text: string;
   box: Rect;
   turn: Rotation;
-  /** Whether the letters come from an ActualText entry (ISO 32000-1, 14.9.4). */
-  replaced: boolean;
+  /** Whether the letter comes from an ActualText entry. */
+  clustered: boolean;
   /** The space before it: one that is in the PDF, or one that PDFium guessed from the layout. */
   space: "none" | "guessed" | "written";
 }
 
-/** PDFium's code for a hyphen at a line's end. */
-const BREAKING_HYPHEN = 2;
-const LAST_CODE_POINT = 0x10ffff;
+const UNIT = { x: 0, y: 0, w: 1, h: 1, width: 1, height: 1 };
 
-function letterOf(code: number): string {
-  if (code === BREAKING_HYPHEN) return "-";
-  return code >>> 0 > LAST_CODE_POINT ? "\uFFFD" : String.fromCodePoint(code);
-}
-
-function actualTextMark(lib: Pdfium, object: number): number | undefined {
-  return upTo(lib.FPDFPageObj_CountMarks(object))
-    .map((at) => lib.FPDFPageObj_GetMark(object, at))
-    .find((mark) => lib.FPDFPageObjMark_GetParamValueType(mark, "ActualText") !== 0);
-}
-
-/** The nearest quarter turn to the way the baseline runs, clockwise on the unturned page. */
-function baselineDegrees(lib: Pdfium, textPage: number, at: number): number {
-  const [a, b] = readFloats(lib, 6, (matrix) => lib.FPDFText_GetMatrix(textPage, at, matrix));
-  const backwards = lib.FPDFText_GetFontSize(textPage, at) < 0;
-  return 90 * Math.round(Math.atan2(-b, a) / (Math.PI / 2)) + (backwards ? 180 : 0);
-}
-
-export function readGlyphs({ lib, page }: PdfPage): Glyph[] {
-  const [left, top, right, bottom] = readFloats(lib, 4, (box) =>
-    lib.FPDF_GetPageBoundingBox(page, box),
+function viewOf({ lib, page }: PdfPage) {
+  const [left, top, right, bottom] = readFloats(lib, 4, (to) =>
+    lib.FPDF_GetPageBoundingBox(page, to),
   );
   const frame = { width: right - left, height: top - bottom };
   const rotation = addTurn(0, 90 * lib.FPDFPage_GetRotation(page));
-  const textPage = lib.FPDFText_LoadPage(page);
+  const show = ({ x, y, w, h }: Rect) =>
+    turnRect({ x: x - left, y: top - y - h, w, h }, frame, rotation);
+  return { rotation, show };
+}
 
-  function boxAt(at: number): Rect {
-    const [x1, y1, x2, y2] = readFloats(lib, 4, (box) =>
-      lib.FPDFText_GetLooseCharBox(textPage, at, box),
-    );
-    return turnRect({ x: x1 - left, y: top - y1, w: x2 - x1, h: y1 - y2 }, frame, rotation);
-  }
+/** One of `count` equal parts of a box, along the way that its text runs. */
+function shareOf(box: Rect, turn: Rotation, at: number, count: number): Rect {
+  return carryRect(turnRect({ ...UNIT, x: at / count, w: 1 / count }, UNIT, turn), UNIT, box);
+}
 
-  const seenMarks = new Set<number | undefined>();
-  function describeRun(object: number, at: number) {
-    const mark = actualTextMark(lib, object);
-    const replaced = mark !== undefined;
-    // PDFium gives a cluster's ActualText again for each text object that draws a part of it.
-    const repeated = replaced && seenMarks.has(mark);
-    seenMarks.add(mark);
-    return { replaced, repeated, turn: addTurn(rotation, baselineDegrees(lib, textPage, at)) };
-  }
-
-  const runs = new Map<number, ReturnType<typeof describeRun>>();
+export function readGlyphs(page: PdfPage): Glyph[] {
+  const { rotation, show } = viewOf(page);
+  const clusterBoxes = measureClusters(page);
+  const given = new Set<string>();
   const glyphs: Glyph[] = [];
   let space: Glyph["space"] = "none";
-  for (const at of upTo(lib.FPDFText_CountChars(textPage))) {
-    const letter = letterOf(lib.FPDFText_GetUnicode(textPage, at));
-    if (/\s/.test(letter)) {
-      if (space !== "written")
-        space = lib.FPDFText_IsGenerated(textPage, at) ? "guessed" : "written";
+
+  for (const { object, characters, ...run } of readRuns(page)) {
+    if (object === null) {
+      if (space === "none") space = "guessed";
       continue;
     }
-    const object = lib.FPDFText_GetTextObject(textPage, at);
-    const run = runs.get(object) ?? describeRun(object, at);
-    runs.set(object, run);
-    const { repeated, replaced, turn } = run;
-    glyphs.push({ text: repeated ? "" : letter, box: boxAt(at), turn, replaced, space });
-    space = "none";
+    const cluster = clusterOf(page.lib, object);
+    const whole = cluster && clusterBoxes.get(cluster);
+    // PDFium may give a cluster's letters again for each text object that draws a part of it.
+    const reading = `${cluster} ${characters.map(({ letter }) => letter).join("")}`;
+    if (cluster && given.has(reading)) continue;
+    given.add(reading);
+
+    const turn = addTurn(rotation, run.turn);
+    for (const [at, { letter, box }] of characters.entries()) {
+      const blank = /\s/.test(letter);
+      const shown = whole ? shareOf(show(whole), turn, at, characters.length) : show(box);
+      if (!blank) glyphs.push({ text: letter, box: shown, turn, clustered: !!whole, space });
+      space = blank ? "written" : "none";
+    }
   }
-  lib.FPDFText_ClosePage(textPage);
   return glyphs;
 }

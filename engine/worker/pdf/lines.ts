@@ -18,10 +18,20 @@ const SURE_SPACE = 1;
 const UNMAPPED = /[\p{Cc}\p{Cs}\uFFFE\uFFFF]/gu;
 
 const MARK = /\p{M}/u;
+const CLUSTERING = /[\p{M}\p{Script=Devanagari}]/u;
 
 /** The piece's box, turned so that its text runs left to right. */
 function levelled({ box, turn }: Piece): Rect {
   return turn === 0 ? box : turnRect(box, { width: 0, height: 0 }, addTurn(0, -turn));
+}
+
+function areLevel(a: Rect, b: Rect): boolean {
+  return Math.abs(a.y + a.h / 2 - (b.y + b.h / 2)) <= Math.max(a.h, b.h) / 2;
+}
+
+function liesAfter(letter: Piece, mark: Piece): boolean {
+  const [a, b] = [levelled(letter), levelled(mark)];
+  return areLevel(a, b) && a.x > b.x + b.w / 2;
 }
 
 /** How far `next` starts after `last` ends, in line heights; null if it is not on that line. */
@@ -29,9 +39,8 @@ function gapBetween(last: Piece, next: Piece): number | null {
   if (last.turn !== next.turn) return null;
   const [a, b] = [levelled(last), levelled(next)];
   const height = Math.max(a.h, b.h);
-  const level = Math.abs(a.y + a.h / 2 - (b.y + b.h / 2)) <= height / 2;
   const onward = b.x + b.w > a.x - height;
-  return level && onward ? (b.x - a.x - a.w) / height : null;
+  return areLevel(a, b) && onward ? (b.x - a.x - a.w) / height : null;
 }
 
 function continuesWord(word: Piece, last: Glyph, next: Glyph): boolean {
@@ -39,8 +48,23 @@ function continuesWord(word: Piece, last: Glyph, next: Glyph): boolean {
   if (gap === null) return false;
   if (next.space === "none") return gap < SURE_SPACE;
   // PDFium measures from the last glyph drawn, which in a cluster is not the one that ends it.
-  const inCluster = last.replaced || MARK.test(last.text + next.text);
+  const inCluster = last.clustered || next.clustered || CLUSTERING.test(last.text + next.text);
   return inCluster && gap < LEAST_SPACE;
+}
+
+/** Some writers draw a line's vowel signs after the whole line. Each goes back to its letter. */
+function seatMarks(glyphs: Glyph[]): Glyph[] {
+  const seated: Glyph[] = [];
+  for (const glyph of glyphs) {
+    let at = seated.length;
+    if (glyph.space !== "none" && MARK.test(glyph.text)) {
+      while (at > 0 && liesAfter(seated[at - 1], glyph)) at--;
+    }
+    const astray = at > 0 && at < seated.length;
+    if (astray) seated.splice(at, 0, { ...glyph, space: "none" });
+    else seated.push(glyph);
+  }
+  return seated;
 }
 
 function gatherWords(glyphs: Glyph[]): Piece[] {
@@ -65,9 +89,7 @@ function rounded({ x, y, w, h }: Rect): Rect {
 
 /** Words that the crop box hides are left out. */
 export function gatherLines(glyphs: Glyph[], page: Size): Line[] {
-  const words = gatherWords(glyphs).filter(
-    ({ text, box }) => text !== "" && overlapShare(box, wholeOf(page)) > 0,
-  );
+  const words = gatherWords(seatMarks(glyphs)).filter(({ box }) => overlapShare(box, wholeOf(page)) > 0);
   const lines: Line[] = [];
   words.forEach((word, at) => {
     if (at === 0 || gapBetween(words[at - 1], word) === null) {
