@@ -7,6 +7,8 @@ import type { Document } from "@/types/library";
 
 import type { Context } from "../context";
 import { addDocument, type NewDocument } from "../library";
+import { queueReading } from "../ocr";
+import { getSettings } from "../settings";
 import { requireSpace } from "../storage";
 import { writeThumbnail } from "../thumbnails";
 import { checkHeader, checkSize } from "./checks";
@@ -31,7 +33,7 @@ async function copyIn(ctx: Context, file: OutsideFile, to: string): Promise<void
 export async function importPdf(
   ctx: Context,
   file: OutsideFile,
-  { folderId = null }: ImportOptions,
+  { ocr, folderId = null }: ImportOptions,
   { signal, onProgress }: Job = {},
 ): Promise<Document> {
   function reach(done: number) {
@@ -55,13 +57,13 @@ export async function importPdf(
     await copyIn(ctx, file, filePath);
     reach(1);
     const { pages, signed } = await ctx.engine.call("inspectPdf", { path: filePath }, { signal });
-    facts.signed = signed;
     reach(2);
     await writeThumbnail(ctx, filePath, pages[0], thumbPath);
     reach(3);
     return {
       filePath,
       thumbPath,
+      signed,
       pages: pages.map((page) => ({
         ...page,
         id: ctx.device.system.newId(),
@@ -70,6 +72,7 @@ export async function importPdf(
         picture: null,
         footer: false,
       })),
+      alongside: (tx) => queueReading(tx, id, { ocr, languages: getSettings(ctx).defaultLangs }),
     };
   });
 }
