@@ -1,0 +1,1 @@
+export { placePicture, type ScanPage, writeScanPdf } from "./write/newPdf";
