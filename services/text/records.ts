@@ -6,6 +6,7 @@ import { bestReading, missingFromFile, NO_TEXT, searchedReadings } from "@/core/
 import type { Line, OcrBlock, PageTextRecord } from "@/types/text";
 
 import { defineTable, type Queries } from "../database";
+import { addToIndex } from "./indexing";
 import { packLines, unpackLines } from "./packing";
 
 type StoredBlock = Omit<OcrBlock, "id" | "lines"> & { lines: string };
@@ -67,19 +68,6 @@ function tidy({ layer, sound, recognised, correction }: PageTextRecord): PageTex
     recognised: paragraphs?.filter(({ lines }) => lines.length > 0) ?? null,
     correction: correction && { ...correction, lines: visible(correction.lines) },
   };
-}
-
-async function addToIndex(tx: Queries, pageId: string, text: string): Promise<void> {
-  const [{ entry }] = await tx.all<{ entry: number }>(
-    `INSERT INTO indexedPages (pageId, documentId)
-     SELECT id, documentId FROM pages WHERE id = ? RETURNING entry`,
-    [pageId],
-  );
-  await tx.run("INSERT INTO searchIndex (rowid, pageId, text) VALUES (?, ?, ?)", [
-    entry,
-    pageId,
-    text,
-  ]);
 }
 
 /** Replaces all of a page's text. Null leaves the page as if it had never been read. */
