@@ -9,6 +9,8 @@ export type Step = "normalise" | "crop" | "draw" | "turn" | "encode";
 /** A recipe as it was last drawn. */
 export interface Drawing {
   path: string;
+  /** A small copy, for the strip and the grid. */
+  previewPath: string;
   size: Size;
   rotation: Rotation;
 }
@@ -21,9 +23,13 @@ export interface DraftPage {
   slot: string;
   /** A photo of paper, one side of an ID card, or a saved page that was opened again. */
   kind: "paper" | "card" | "saved";
+  /** Whether the photo is a page that has been through a filter already. */
+  cleaned: boolean;
   photoPath: string;
   /** Null until the shot has been normalised. Nothing can be drawn from it before that. */
   photoSize: Size | null;
+  /** The size of the file as it came, which the page must not outgrow. */
+  photoBytes: number;
   recipe: Recipe;
   /** The parts of the recipe that the user has set, which no late result may change. */
   chosen: (keyof Recipe)[];
@@ -36,6 +42,8 @@ export interface DraftPage {
   /** The drawing as a PDF holds it, made ahead so that Save is quick. */
   encoded: EncodedPage | null;
 }
+
+export type FinishedPage = DraftPage & { photoSize: Size; drawing: Drawing };
 
 /** Where a new photo goes: by default, to the end of the new scan. */
 export interface Placement {

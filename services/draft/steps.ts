@@ -1,0 +1,116 @@
+// Each step that turns a shot into a page. A step works from the page as it was, and commits to
+// the page as it is now, so a late result never undoes what the user did meanwhile.
+import { addTurn } from "@/core/geometry/turns";
+import { Cancelled } from "@/core/jobs";
+import type { DraftPage, Step } from "@/types/draft";
+
+import type { Context } from "../context";
+import type { Queries } from "../database";
+import { encodeScan, renderPage } from "../imaging";
+import { writeThenCommit } from "../storage";
+import { normalisePhoto } from "./photo";
+import { folderOfPage, revisePage } from "./store";
+import { findUprightTurn } from "./upright";
+
+export const STEPS: Step[] = ["normalise", "crop", "draw", "turn", "encode"];
+
+/** Sharp in a grid cell on a phone of three pixels to the point. */
+const PREVIEW = { maxSide: 640, quality: 0.8 };
+
+/** A page left on Original stays one JPEG, since ink cannot be told from uneven paper. */
+export function isPlain({ recipe, cleaned }: DraftPage): boolean {
+  return recipe.filter === "original" && !cleaned;
+}
+
+/** A drawing's folder also holds its preview and its encoding, and they all go together. */
+function folderOf(path: string): string {
+  return path.slice(0, path.lastIndexOf("/"));
+}
+
+/** `source` names what the result was made from. If that has changed, the step is done again. */
+function finish(
+  tx: Queries,
+  was: DraftPage,
+  source: keyof DraftPage,
+  result: (now: DraftPage) => Partial<DraftPage>,
+): Promise<void> {
+  return revisePage(tx, was.id, (now) => {
+    const changed = JSON.stringify(now[source]) !== JSON.stringify(was[source]);
+    if (changed || now.steps[0] !== was.steps[0]) throw new Cancelled();
+    return { steps: now.steps.slice(1), ...result(now) };
+  });
+}
+
+function normalise(ctx: Context, page: DraftPage) {
+  const photoPath = `${folderOfPage(page.id)}/photo.jpg`;
+  return writeThenCommit(ctx, photoPath, async () => {
+    const photoSize = await normalisePhoto(ctx, page.photoPath, photoPath);
+    return (tx, drop) => {
+      drop(page.photoPath);
+      return finish(tx, page, "photoPath", () => ({ photoPath, photoSize }));
+    };
+  });
+}
+
+async function crop({ db, engine }: Context, page: DraftPage) {
+  const { corners, blurred } = await engine
+    .call("findPage", { path: page.photoPath }, { priority: "screen" })
+    // Without the engine the photo stays whole, and can still be saved.
+    .catch(() => ({ corners: null, blurred: false }));
+  await db.transaction((tx) =>
+    finish(tx, page, "photoPath", ({ recipe, chosen }) => ({
+      foundCorners: corners,
+      blurred,
+      recipe: chosen.includes("corners") ? recipe : { ...recipe, corners },
+    })),
+  );
+}
+
+function draw(ctx: Context, page: DraftPage) {
+  const { photoPath, recipe } = page;
+  const folder = `${folderOfPage(page.id)}/${ctx.device.system.newId()}`;
+  const [path, previewPath] = [`${folder}/page.jpg`, `${folder}/preview.jpg`];
+  return writeThenCommit(ctx, folder, async () => {
+    const size = await renderPage(ctx, { photoPath, recipe, to: path });
+    await ctx.device.images.redraw(path, previewPath, PREVIEW);
+    return (tx, drop) =>
+      finish(tx, page, "recipe", ({ drawing: old }) => {
+        if (old) drop(folderOf(old.path));
+        return { drawing: { path, previewPath, size, rotation: recipe.rotation }, encoded: null };
+      });
+  });
+}
+
+async function turn(ctx: Context, page: DraftPage) {
+  const wanted = !page.chosen.includes("rotation") && page.drawing;
+  const degrees = wanted ? await findUprightTurn(ctx, wanted) : 0;
+  await ctx.db.transaction((tx) =>
+    finish(tx, page, "drawing", ({ recipe, chosen, steps }) =>
+      degrees === 0 || chosen.includes("rotation")
+        ? {}
+        : {
+            recipe: { ...recipe, rotation: addTurn(recipe.rotation, degrees) },
+            steps: ["draw", ...steps.slice(1)],
+          },
+    ),
+  );
+}
+
+function encode(ctx: Context, page: DraftPage) {
+  const { drawing, photoBytes } = page;
+  // A card's sides are encoded only once they lie on one sheet.
+  if (!drawing || page.kind === "card") {
+    return ctx.db.transaction((tx) => finish(tx, page, "drawing", () => ({})));
+  }
+  const folder = `${folderOf(drawing.path)}/layers`;
+  return writeThenCommit(ctx, folder, async () => {
+    const { path, size } = drawing;
+    const to = `${folder}/page`;
+    const encoded = await encodeScan(ctx, { path, size, to, plain: isPlain(page), photoBytes });
+    return (tx) => finish(tx, page, "drawing", () => ({ encoded }));
+  });
+}
+
+export function doNextStep(ctx: Context, page: DraftPage): Promise<void> {
+  return { normalise, crop, draw, turn, encode }[page.steps[0]](ctx, page);
+}

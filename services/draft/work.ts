@@ -1,0 +1,79 @@
+// Works through the draft's steps in the background, the first page first, whatever is on screen.
+import { Cancelled, explain, Refusal } from "@/core/jobs";
+import type { DraftPage, FinishedPage, Step } from "@/types/draft";
+import type { Job } from "@/types/jobs";
+
+import type { Context } from "../context";
+import { photoTurns } from "./photo";
+import { doNextStep } from "./steps";
+import { type Draft, draftStore, mirrorDraft, pagesOf } from "./store";
+
+/** The steps that decode the whole photo. */
+const PHOTO_LANE: Step[] = ["normalise", "crop", "draw"];
+
+/** Each lane takes one page at a time. They keep different threads busy, so they run together. */
+const LANES: Step[][] = [PHOTO_LANE, ["turn"], ["encode"]];
+
+function nextIn(lane: Step[], { pages, problems }: Draft): DraftPage | undefined {
+  return pages.find(({ id, steps }) => lane.includes(steps[0]) && !problems[id]);
+}
+
+async function advance(ctx: Context, lane: Step[]): Promise<void> {
+  const store = draftStore(ctx);
+  const page = nextIn(lane, store.getState());
+  if (!page) return;
+  try {
+    await doNextStep(ctx, page).finally(() => mirrorDraft(ctx));
+  } catch (error) {
+    // A page that changed meanwhile may have lost the very files that the step was reading.
+    if (error instanceof Cancelled || !store.getState().pages.includes(page)) return;
+    store.setState(({ problems }) => ({ problems: { ...problems, [page.id]: explain(error) } }));
+  }
+}
+
+export function startWork(ctx: Context): void {
+  const store = draftStore(ctx);
+  for (const lane of LANES) {
+    const work = () => advance(ctx, lane);
+    let busy = false;
+    store.subscribe(async () => {
+      if (busy) return;
+      busy = true;
+      while (nextIn(lane, store.getState())) {
+        await (lane === PHOTO_LANE ? photoTurns(ctx)(work) : work());
+      }
+      busy = false;
+    });
+  }
+}
+
+/** Takes up the pages on which work had stopped. */
+export function retryPages(ctx: Context): void {
+  draftStore(ctx).setState({ problems: {} });
+}
+
+function isFinished(page: DraftPage): page is FinishedPage {
+  return page.steps.length === 0;
+}
+
+/** Waits for the pages of the new scan, or of one document. Refuses if one cannot be finished. */
+export function finishedPages(
+  ctx: Context,
+  documentId: string | null,
+  { signal, onProgress }: Job = {},
+): Promise<FinishedPage[]> {
+  const store = draftStore(ctx);
+  let unsubscribe = () => {};
+  return new Promise<FinishedPage[]>((resolve, reject) => {
+    signal?.addEventListener("abort", () => reject(new Cancelled()));
+    unsubscribe = store.subscribe((draft) => {
+      const pages = pagesOf(draft, documentId);
+      const finished = pages.filter(isFinished);
+      const problem = pages.map(({ id }) => draft.problems[id]).find(Boolean);
+      if (problem) reject(new Refusal(problem.key, problem.values));
+      else if (finished.length === pages.length) resolve(finished);
+      else onProgress?.({ done: finished.length, total: pages.length });
+    });
+    retryPages(ctx);
+  }).finally(() => unsubscribe());
+}
