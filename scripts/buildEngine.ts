@@ -1,5 +1,5 @@
 // Builds the engine's files into assets/engine/, from where every host takes them.
-import { copyFileSync, mkdirSync } from "node:fs";
+import { copyFileSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
 
 import { buildSync } from "esbuild";
 
@@ -17,14 +17,23 @@ for (const [name, source] of Object.entries(COPIED)) {
   copyFileSync(`node_modules/${source}`, `${OUT}/${name}`);
 }
 
-// A classic script, since a page on file:// cannot start a module worker. The suffix makes Metro
-// ship it as an asset and not compile it.
-buildSync({
-  entryPoints: ["engine/worker/index.ts"],
-  outfile: `${OUT}/worker.script`,
-  bundle: true,
-  minify: true,
-  format: "iife",
-  target: ["chrome90", "safari16.4"],
-  logOverride: { "empty-import-meta": "silent" },
-});
+/** A classic script, since a page on file:// cannot start a module worker. */
+function bundle(entry: string): string {
+  const { outputFiles } = buildSync({
+    entryPoints: [entry],
+    bundle: true,
+    write: false,
+    minify: true,
+    format: "iife",
+    target: ["chrome90", "safari16.4"],
+    logOverride: { "empty-import-meta": "silent" },
+  });
+  return outputFiles[0].text;
+}
+
+// The suffix makes Metro ship the worker as an asset and not compile it.
+writeFileSync(`${OUT}/worker.script`, bundle("engine/worker/index.ts"));
+writeFileSync(
+  `${OUT}/host.html`,
+  `${readFileSync("engine/host/page.html", "utf8")}<script>${bundle("engine/host/page.ts")}</script>`,
+);

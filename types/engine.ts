@@ -23,6 +23,7 @@ export interface EngineRequest {
 export type EngineReply =
   | { type: "chunk"; path: string; first: boolean; base64: string }
   | { type: "progress"; done: number; total: number }
+  | { type: "alive" }
   | { type: "done"; output: unknown }
   | { type: "failed"; reason: string; message?: Message };
 

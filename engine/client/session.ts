@@ -7,6 +7,7 @@ import type { FileStore } from "@/types/files";
 import type { Job } from "@/types/jobs";
 
 import { startWatchdog } from "./watchdog";
+import { SIGNALS } from "../host/signals";
 
 export interface EngineNeeds {
   host: EngineHost;
@@ -48,16 +49,21 @@ export function startSession({ host, files, inForeground }: EngineNeeds): Sessio
     );
   }
 
+  async function store({ path, first, base64 }: Extract<EngineReply, { type: "chunk" }>) {
+    await files[first ? "write" : "append"](path, toByteArray(base64));
+    if (alive) (await link).send(SIGNALS.stored);
+  }
+
   async function ask(request: EngineRequest, onProgress: Job["onProgress"]) {
     const watchdog = startWatchdog(inForeground, end);
     let written = Promise.resolve();
     const ending = await new Promise<Ending>((resolve) => {
       listener = (reply) => {
         watchdog.feed();
+        if (reply.type === "alive") return;
         if (reply.type === "progress") return onProgress?.(reply);
         if (reply.type !== "chunk") return resolve(reply);
-        const { path, first, base64 } = reply;
-        written = written.then(() => files[first ? "write" : "append"](path, toByteArray(base64)));
+        written = written.then(() => store(reply));
         written.catch(end);
       };
       link.then((started) => started.send(JSON.stringify(request))).catch(end);

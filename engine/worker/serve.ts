@@ -1,14 +1,12 @@
 // The worker's end of the wire: strings to and from the app, and Blobs from the host page.
-import { fromByteArray } from "base64-js";
-
 import { Refusal } from "@/core/jobs";
 import type { EngineCalls, EngineReply, EngineRequest } from "@/types/engine";
 
+import { chunkStored, createOutput } from "./output";
+import { rangesInPlace, rangesOf } from "./ranges";
 import type { Handlers, Task } from "./task";
 import type { FileAnswer, FileQuestion } from "../host/relay";
-
-/** Small enough for a phone's JS thread to decode between two frames. */
-const CHUNK_BYTES = 192 * 1024;
+import { SIGNALS } from "../host/signals";
 
 const waitingFiles = new Map<number, (blob: Blob | null) => void>();
 let nextTicket = 0;
@@ -28,31 +26,28 @@ async function open(path: string): Promise<Blob> {
   return blob;
 }
 
-function createTask(): Task {
-  const begun = new Set<string>();
-  return {
+async function answer(handlers: Handlers<EngineCalls>, { name, input }: EngineRequest) {
+  const { write, send } = createOutput(reply);
+  const task: Task = {
     open,
-    write(path, bytes) {
-      for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
-        const base64 = fromByteArray(bytes.subarray(at, at + CHUNK_BYTES));
-        reply({ type: "chunk", path, first: !begun.has(path), base64 });
-        begun.add(path);
-      }
-    },
+    openRanges: async (path) => (await rangesInPlace(path)) ?? rangesOf(await open(path)),
+    write,
     progress: (done, total) => reply({ type: "progress", done, total }),
   };
+  try {
+    const output = await handlers[name](input as never, task);
+    await send();
+    reply({ type: "done", output });
+  } catch (error) {
+    const message = error instanceof Refusal ? { key: error.key, values: error.values } : undefined;
+    reply({ type: "failed", reason: String(error), message });
+  }
 }
 
 export function serve(handlers: Handlers<EngineCalls>): void {
-  addEventListener("message", async ({ data }: MessageEvent<string | FileAnswer>) => {
-    if (typeof data !== "string") return waitingFiles.get(data.ticket)?.(data.blob);
-    const { name, input }: EngineRequest = JSON.parse(data);
-    try {
-      reply({ type: "done", output: await handlers[name](input as never, createTask()) });
-    } catch (error) {
-      const message =
-        error instanceof Refusal ? { key: error.key, values: error.values } : undefined;
-      reply({ type: "failed", reason: String(error), message });
-    }
+  addEventListener("message", ({ data }: MessageEvent<string | FileAnswer>) => {
+    if (typeof data !== "string") waitingFiles.get(data.ticket)?.(data.blob);
+    else if (data === SIGNALS.stored) chunkStored();
+    else void answer(handlers, JSON.parse(data));
   });
 }

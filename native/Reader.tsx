@@ -1,0 +1,34 @@
+// The platform's PDF view, on react-native-pdf. It counts pages from 1, and loads the file again
+// whenever a native prop changes, so none ever does.
+import { useImperativeHandle, useRef, useState } from "react";
+import { StyleSheet } from "react-native";
+import Pdf, { type PdfRef } from "react-native-pdf";
+
+import type { ReaderProps } from "@/types/device";
+
+import { uriOf } from "./places";
+
+const FIT_WIDTH = 0;
+const MAX_SCALE = 5;
+
+export function Reader({ ref, path, startPage, onPage, onScale, onError }: ReaderProps) {
+  const view = useRef<PdfRef>(null);
+  const [opening] = useState({ source: { uri: uriOf(path) }, page: startPage + 1 });
+  useImperativeHandle(ref, () => ({ goTo: (index) => view.current?.setPage(index + 1) }), []);
+  return (
+    <Pdf
+      ref={view}
+      {...opening}
+      fitPolicy={FIT_WIDTH}
+      maxScale={MAX_SCALE}
+      enableDoubleTapZoom
+      renderActivityIndicator={() => <></>}
+      onPageChanged={(page) => onPage(page - 1)}
+      onScaleChanged={onScale}
+      onError={() => onError()}
+      style={styles.reader}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ reader: { flex: 1, backgroundColor: "transparent" } });

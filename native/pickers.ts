@@ -1,0 +1,51 @@
+// The system's pickers. None of them needs a permission.
+import { getDocumentAsync } from "expo-document-picker";
+import { Paths } from "expo-file-system";
+import { launchImageLibraryAsync } from "expo-image-picker";
+
+import { MIME } from "@/constants/files";
+import type { Pickers } from "@/types/device";
+import type { OutsideFile } from "@/types/files";
+
+import { pickFolder } from "./pickedFolder";
+import { writing } from "./space";
+
+/** Chat apps and some file managers file a ZIP under one of the other two. */
+const ARCHIVE_TYPES = [MIME.zip, "application/x-zip-compressed", "application/octet-stream"];
+
+async function pickDocuments(type: string[], multiple: boolean): Promise<OutsideFile[]> {
+  // Android would make the copy on its UI thread, before the size could be checked.
+  const { assets } = await getDocumentAsync({ type, multiple, copyToCacheDirectory: false });
+  return (assets ?? []).map(({ uri, name, size = null, mimeType = null }) => ({
+    uri,
+    name,
+    size,
+    mimeType,
+  }));
+}
+
+async function pickPhotos(limit: number): Promise<OutsideFile[]> {
+  // The library takes 0 to mean no limit.
+  if (limit < 1) return [];
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: "images",
+    allowsMultipleSelection: true,
+    orderedSelection: true,
+    selectionLimit: limit,
+    // At full quality the files are copied and not decoded.
+    quality: 1,
+  });
+  return (assets ?? []).map(({ uri, fileName, fileSize = null, mimeType = null }) => ({
+    uri,
+    name: fileName ?? Paths.basename(uri),
+    size: fileSize,
+    mimeType,
+  }));
+}
+
+export const pickers: Pickers = {
+  photos: (limit) => writing(() => pickPhotos(limit)),
+  pdfs: () => pickDocuments([MIME.pdf], true),
+  archive: async () => (await pickDocuments(ARCHIVE_TYPES, false))[0] ?? null,
+  folder: pickFolder,
+};
