@@ -47,9 +47,12 @@ export function mendName(name: string): string {
   return tidyName(withEnding(tidyName(name.replace(FORBIDDEN, " ")).replace(/ +/g, " "), ""));
 }
 
-/** Names that differ only in case count as one, as they do in the folders they are exported to. */
+/**
+ * What names are compared and sorted by. Case is ignored, as in the folders that they are exported
+ * to, and a number is led by its length, so that "Bill 2" comes before "Bill 10".
+ */
 export function nameKey(name: string): string {
-  return name.toLowerCase();
+  return name.toLowerCase().replace(/\d+/g, (digits) => String(digits.length).padStart(3, "0") + digits);
 }
 
 /** The name itself for the first of its kind, then "name (2)", "name (3)" and so on. */
