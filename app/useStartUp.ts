@@ -14,6 +14,16 @@ type Start =
   | { phase: "running"; ctx: Context; gate: Gate }
   | { phase: "failed"; error: unknown; retry(): void };
 
+/** Android can rebuild the screens while the services and their jobs live on, so they start once. */
+const starts = new WeakMap<Device, ReturnType<typeof startBehindGate>>();
+
+function startOnce(device: Device) {
+  const starting = starts.get(device) ?? startBehindGate(device, startUp);
+  starts.set(device, starting);
+  starting.catch(() => starts.delete(device));
+  return starting;
+}
+
 export function useStartUp(device: Device, onSettled?: (ctx: Context | null) => void): Start {
   const [start, setStart] = useState<Start>({ phase: "starting" });
 
@@ -26,7 +36,7 @@ export function useStartUp(device: Device, onSettled?: (ctx: Context | null) => 
     if (start.phase !== "starting") return;
     // A font that fails to load gives way to the system's, and must not stop the app.
     const fonts = loadAsync({ ...FONTS, ...ICON_FONT }).catch(() => {});
-    Promise.all([startBehindGate(device, startUp), fonts]).then(
+    Promise.all([startOnce(device), fonts]).then(
       ([started]) => settle({ phase: "running", ...started }),
       (error) => settle({ phase: "failed", error, retry: () => setStart({ phase: "starting" }) }),
     );
