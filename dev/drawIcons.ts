@@ -1,9 +1,8 @@
 // `npm run icons`: draws the app's icons. The mark is टि, the first syllable of its name, on a page.
 import { writeFileSync } from "node:fs";
 
-import { createCanvas, GlobalFonts, Path2D, type SKRSContext2D } from "@napi-rs/canvas";
-
 import { GRADIENTS } from "@/constants/theme";
+import { createCanvas, GlobalFonts, Path2D, type SKRSContext2D } from "@napi-rs/canvas";
 
 GlobalFonts.registerFromPath(
   "node_modules/@expo-google-fonts/noto-sans-devanagari/700Bold/NotoSansDevanagari_700Bold.ttf",
@@ -12,7 +11,8 @@ GlobalFonts.registerFromPath(
 
 /** All is drawn in a square of 100 units. */
 const PAGE = "M33 22H60L73 35V72Q73 78 67 78H33Q27 78 27 72V28Q27 22 33 22Z";
-const FRAME = "M16 28V21Q16 12 25 12H31M69 12H75Q84 12 84 21V28M84 72V79Q84 88 75 88H69M31 88H25Q16 88 16 79V72";
+const FRAME =
+  "M16 28V21Q16 12 25 12H31M69 12H75Q84 12 84 21V28M84 72V79Q84 88 75 88H69M31 88H25Q16 88 16 79V72";
 
 function unitSquare(pixels: number): SKRSContext2D {
   const pen = createCanvas(pixels, pixels).getContext("2d");
@@ -23,7 +23,12 @@ function unitSquare(pixels: number): SKRSContext2D {
 function drawMark(pen: SKRSContext2D, scale: number): void {
   pen.save();
   pen.transform(scale, 0, 0, scale, 50 - 50 * scale, 50 - 50 * scale);
-  Object.assign(pen, { fillStyle: "white", strokeStyle: "white", lineWidth: 4.5, lineCap: "round" });
+  Object.assign(pen, {
+    fillStyle: "white",
+    strokeStyle: "white",
+    lineWidth: 4.5,
+    lineCap: "round",
+  });
   pen.stroke(new Path2D(FRAME));
   pen.fill(new Path2D(PAGE));
   Object.assign(pen, { globalCompositeOperation: "destination-out", font: "38px Mark" });

@@ -52,7 +52,9 @@ export function mendName(name: string): string {
  * to, and a number is led by its length, so that "Bill 2" comes before "Bill 10".
  */
 export function nameKey(name: string): string {
-  return name.toLowerCase().replace(/\d+/g, (digits) => String(digits.length).padStart(3, "0") + digits);
+  return name
+    .toLowerCase()
+    .replace(/\d+/g, (digits) => String(digits.length).padStart(3, "0") + digits);
 }
 
 /** The name itself for the first of its kind, then "name (2)", "name (3)" and so on. */

@@ -1,1 +1,3 @@
-export const backupScreens = {};
+import { BackupScreen } from "./screens/BackupScreen";
+
+export const backupScreens = { Backup: BackupScreen };

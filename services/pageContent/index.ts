@@ -16,7 +16,10 @@ export interface PageContent {
   annotations: Annotation[];
 }
 
-export const pageContentSchema = z.object({ text: pageTextSchema, annotations: z.array(annotationSchema) });
+export const pageContentSchema = z.object({
+  text: pageTextSchema,
+  annotations: z.array(annotationSchema),
+});
 
 export async function readPageContent(db: Queries, pageId: string): Promise<PageContent> {
   return { text: await readPageText(db, pageId), annotations: await annotationsOfPage(db, pageId) };
@@ -31,7 +34,10 @@ export async function writePageContent(
 ): Promise<void> {
   await writePageText(tx, pageId, text);
   await tx.run("DELETE FROM annotations WHERE pageId = ?", [pageId]);
-  await putAnnotations(tx, annotations.map((mark) => ({ ...mark, id: device.system.newId(), pageId })));
+  await putAnnotations(
+    tx,
+    annotations.map((mark) => ({ ...mark, id: device.system.newId(), pageId })),
+  );
 }
 
 export function movePageContent(

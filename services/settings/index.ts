@@ -7,6 +7,7 @@ import { DEFAULT_NAME_PATTERN, patternProblem } from "@/core/names";
 import type { Settings } from "@/types/settings";
 
 import { type Context, perApp } from "../context";
+import type { Queries } from "../database";
 
 const DEFAULTS: Settings = {
   theme: "system",
@@ -32,20 +33,23 @@ export function getSettings(ctx: Context): Settings {
   return settingsStore(ctx).getState();
 }
 
+/** Only those that have been set, without the defaults. */
+export async function chosenSettings(db: Queries): Promise<Partial<Settings>> {
+  const rows = await db.all<{ key: string; value: string }>("SELECT key, value FROM settings");
+  return Object.fromEntries(rows.map((row) => [row.key, JSON.parse(row.value)]));
+}
+
 export async function loadSettings(ctx: Context): Promise<void> {
-  const rows = await ctx.db.all<{ key: string; value: string }>("SELECT key, value FROM settings");
-  settingsStore(ctx).setState(
-    Object.fromEntries(rows.map((row) => [row.key, JSON.parse(row.value)])),
-  );
+  settingsStore(ctx).setState(await chosenSettings(ctx.db));
 }
 
 export async function changeSettings(ctx: Context, changes: Partial<Settings>): Promise<void> {
   const problem = changes.namePattern === undefined ? null : patternProblem(changes.namePattern);
   if (problem) throw new Refusal(problem.key, problem.values);
-  const entries = Object.entries(changes);
+  const rows = Object.entries(changes).map(([key, value]) => [key, JSON.stringify(value)]);
   await ctx.db.run(
-    `INSERT OR REPLACE INTO settings VALUES ${entries.map(() => "(?, ?)").join()}`,
-    entries.flatMap(([key, value]) => [key, JSON.stringify(value)]),
+    "INSERT OR REPLACE INTO settings SELECT value ->> 0, value ->> 1 FROM json_each(?)",
+    [JSON.stringify(rows)],
   );
   settingsStore(ctx).setState(changes);
 }
