@@ -4,6 +4,7 @@ import type { Size } from "@/types/geometry";
 
 import { type Pdfium, place } from "./pdfium";
 import { createRangeReader } from "./ranges";
+import type { Ranges } from "../task";
 
 /** FPDF_ERR_PASSWORD, and FPDF_ERR_SECURITY for a file that is locked to a certificate. */
 const LOCKED = [4, 5];
@@ -23,7 +24,7 @@ export interface PdfPage extends Pdf {
   page: number;
 }
 
-export function openPdf(lib: Pdfium, file: Blob): OpenPdf {
+export function openPdf(lib: Pdfium, file: Ranges): OpenPdf {
   const { pdfium } = lib;
   const read = createRangeReader(file);
   let bytesHeld = 0;

@@ -2,7 +2,7 @@
 import { FOLDERS } from "@/constants/files";
 import { MB } from "@/constants/limits";
 
-import type { Task } from "../task";
+import type { Ranges, Task } from "../task";
 import { type OpenPdf, openPdf, type Pdf } from "./document";
 import { type Pdfium, startPdfium } from "./pdfium";
 
@@ -15,7 +15,7 @@ const MAX_BYTES_HELD = 16 * MB;
 let lib: Pdfium | undefined;
 
 /** By path, the longest unused first. */
-const shelf = new Map<string, { file: Blob; pdf: OpenPdf }>();
+const shelf = new Map<string, { file: Ranges; pdf: OpenPdf }>();
 
 async function takeDown(task: Task, path: string) {
   const kept = shelf.get(path);
@@ -24,7 +24,7 @@ async function takeDown(task: Task, path: string) {
   kept?.pdf.close();
   const [started, file] = await Promise.all([
     lib ?? startPdfium(task),
-    kept?.file ?? task.open(path),
+    kept?.file ?? task.openRanges(path),
   ]);
   lib = started;
   return { file, pdf: openPdf(lib, file) };

@@ -23,7 +23,7 @@ function save({ lib, document }: Pdf, task: Task, to: string): void {
 }
 
 export async function rewritePdf({ path, to }: CallInput<"rewritePdf">, task: Task): Promise<void> {
-  save(openPdf(await startPdfium(task), await task.open(path)), task, to);
+  save(openPdf(await startPdfium(task), await task.openRanges(path)), task, to);
 }
 
 function appendPages({ lib, document }: Pdf, source: Pdf, indexes: number[]): void {
@@ -50,7 +50,7 @@ export async function gatherPages(
   for (const path of new Set(pages.map((page) => page.path))) {
     const own = pages.filter((page) => page.path === path);
     const indexes = own.map((page) => page.index);
-    const source = openPdf(lib, await task.open(path));
+    const source = openPdf(lib, await task.openRanges(path));
     appendPages(gathered, source, indexes);
     source.close();
     copied.push(...own);
