@@ -1,6 +1,5 @@
-export const filesScreens = {};
+import { FilesScreen } from "./screens/FilesScreen";
 
-/** Mounted once, inside the lock and the navigation container. */
-export function IncomingFiles() {
-  return null;
-}
+export { IncomingFiles } from "./components/IncomingFiles";
+
+export const filesScreens = { Files: FilesScreen };

@@ -1,1 +1,2 @@
+export { importPdfs, sortReceived } from "./batch";
 export { importPdf } from "./importPdf";

@@ -1,0 +1,77 @@
+// Asks for a name. It stays open, with the reason under the field, until the name is saved.
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Chip, ChipGroup } from "@/components/Chip";
+import { Dialog } from "@/components/overlay";
+import { Text } from "@/components/Text";
+import { TextField } from "@/components/TextField";
+import { explain } from "@/core/jobs";
+import { nameProblem } from "@/core/names";
+import { say } from "@/services/language";
+import type { Message } from "@/types/messages";
+
+interface Props {
+  title: string;
+  name: string;
+  /** A name that one tap puts in the field. */
+  suggestion?: string;
+  onSave(typed: string): Promise<void>;
+  onClose(): void;
+}
+
+export function NameDialog({ title, name, suggestion, onSave, onClose }: Props) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState(name);
+  const [failure, setFailure] = useState<Message | null>(null);
+  const [saving, setSaving] = useState(false);
+  const problem = nameProblem(typed) ?? failure;
+
+  function type(text: string) {
+    setTyped(text);
+    setFailure(null);
+  }
+
+  async function save() {
+    if (saving) return;
+    setSaving(true);
+    await onSave(typed).catch((error: unknown) => setFailure(explain(error)));
+    setSaving(false);
+  }
+
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      buttons={[
+        { label: t("common.cancel"), onPress: onClose },
+        { label: t("common.save"), disabled: nameProblem(typed) !== null, onPress: save },
+      ]}
+    >
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        autoCorrect={false}
+        returnKeyType="done"
+        label={t("files.name")}
+        value={typed}
+        problem={problem && say(problem)}
+        onChangeText={type}
+        onSubmitEditing={save}
+      />
+      {suggestion !== undefined && (
+        <ChipGroup label={t("files.fromHeading")}>
+          <Text size={13} weight="semibold" soft aria-hidden style={{ width: "100%" }}>
+            {t("files.fromHeading")}
+          </Text>
+          <Chip
+            role="button"
+            icon="format-title"
+            label={suggestion}
+            onPress={() => type(suggestion)}
+          />
+        </ChipGroup>
+      )}
+    </Dialog>
+  );
+}

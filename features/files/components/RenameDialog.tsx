@@ -1,0 +1,37 @@
+// Renames a document, and offers its first page's heading as the name.
+import { useTranslation } from "react-i18next";
+
+import { toast } from "@/components/overlay";
+import { mendName, tidyName } from "@/core/names";
+import { useApp } from "@/hooks/useApp";
+import { useStored } from "@/hooks/useStored";
+import { type Entry, renameDocument } from "@/services/catalogue";
+import { headingOf, TEXT_TABLES } from "@/services/text";
+
+import { NameDialog } from "./NameDialog";
+
+export function RenameDialog({ document, onClose }: { document: Entry; onClose(): void }) {
+  const { t } = useTranslation();
+  const ctx = useApp();
+  const { data: heading } = useStored({
+    key: ["heading", document.id],
+    tables: TEXT_TABLES,
+    read: async ({ db }) => mendName((await headingOf(db, document.id)) ?? ""),
+  });
+
+  async function save(typed: string) {
+    const name = await renameDocument(ctx, document.id, typed);
+    onClose();
+    if (name !== tidyName(typed)) toast(t("files.savedAs", { name }));
+  }
+
+  return (
+    <NameDialog
+      title={t("files.rename")}
+      name={document.name}
+      suggestion={heading && heading !== document.name ? heading : undefined}
+      onSave={save}
+      onClose={onClose}
+    />
+  );
+}
