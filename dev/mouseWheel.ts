@@ -1,8 +1,8 @@
 // Over a zoom frame, the wheel plays two fingers: they slide, and with Ctrl held they pinch.
 import type { Point } from "@/types/geometry";
 
-/** From the pointer to each finger, in pixels. */
-const REACH = 100;
+/** From the pointer to each finger, in pixels: short, so that both land inside the frame. */
+const REACH = 4;
 
 /** A notch of 100 pixels zooms by about a half; a trackpad's pinch comes in far smaller steps. */
 const zoomFor = (deltaY: number) =>
@@ -22,12 +22,16 @@ function playFingers(wheel: WheelEvent): void {
   if (!frame || wheel.buttons !== 0) return;
   wheel.preventDefault();
   const pinching = wheel.ctrlKey || wheel.metaKey;
-  const to = pinching ? wheel : { x: wheel.x - wheel.deltaX, y: wheel.y - wheel.deltaY };
+  const to = pinching
+    ? wheel
+    : { x: wheel.x - Math.round(wheel.deltaX), y: wheel.y - Math.round(wheel.deltaY) };
   const reach = pinching ? REACH * zoomFor(wheel.deltaY) : REACH;
 
   // The browser refuses to capture a pointer that it did not make.
   frame.setPointerCapture = () => {};
   touch(frame, "pointerdown", wheel, REACH);
+  // Twice, since a move across the frame's edge counts only as leaving it.
+  touch(frame, "pointermove", to, reach);
   touch(frame, "pointermove", to, reach);
   // Lifting the fingers instead would count as a flick.
   touch(frame, "pointercancel", to, reach);

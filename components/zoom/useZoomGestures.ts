@@ -10,6 +10,7 @@ import {
 import { scheduleOnRN } from "react-native-worklets";
 
 import { TRANSITION } from "@/constants/theme";
+import { distanceTo } from "@/core/geometry/boxes";
 import type { Point, Rect } from "@/types/geometry";
 
 import { confine, contentPoint, nextStop, type Pose, poseWith, type Stage } from "./pose";
@@ -77,11 +78,9 @@ export function useZoomGestures({ pose, stage }: Zoom, { onDrag, dragAreas, onTa
       "worklet";
       cancelAnimation(pose);
       if (allTouches.length === 1) {
-        const { x, y } = contentPoint(pose.get(), allTouches[0]);
-        const taken = dragAreas?.some(
-          (r) => x >= r.x && x <= r.x + r.w && y >= r.y && y <= r.y + r.h,
-        );
-        dragFrom.set(onDrag && taken !== false ? { x, y } : null);
+        const from = contentPoint(pose.get(), allTouches[0]);
+        const taken = dragAreas?.some((area) => distanceTo(area, from) === 0) ?? true;
+        dragFrom.set(onDrag && taken ? from : null);
         pinchedAt.set(null);
         return;
       }

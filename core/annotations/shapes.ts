@@ -2,6 +2,7 @@
 import type { InkMark, Mark } from "@/types/annotations";
 import type { Point, Rect, Rotation, Size } from "@/types/geometry";
 
+import { toward } from "../geometry/boxes";
 import { clamp } from "../geometry/rects";
 import { turnPoint, turnRect, turnSize } from "../geometry/turns";
 
@@ -39,10 +40,6 @@ export function textFrame({ rects: [rect], turn = 0 }: Mark): { width: number; m
 }
 
 const written = ({ x, y }: Point) => `${+x.toFixed(2)} ${+y.toFixed(2)}`;
-
-function toward(from: Point, to: Point, share: number): Point {
-  return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
-}
 
 /** Rounds each corner between the middles of its two sides. A lone point makes a dot. */
 function strokePath(points: Point[]): string {

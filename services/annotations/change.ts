@@ -11,7 +11,7 @@ export interface Change {
   after: Annotation[];
 }
 
-export function newAnnotation({ device }: Context, pageId: string, mark: Mark): Annotation {
+export function newAnnotation<Made extends Mark>({ device }: Context, pageId: string, mark: Made) {
   return { ...mark, id: device.system.newId(), pageId, createdAt: new Date().toISOString() };
 }
 
@@ -23,4 +23,12 @@ export function storeChange(ctx: Context, documentId: string, change: Change): P
     await putAnnotations(tx, change.after);
     await updateDocument(tx, documentId, { updatedAt: new Date().toISOString() });
   });
+}
+
+/** Keeps the order in which the marks were made, as the database does. */
+export function applyChange(annotations: Annotation[], { before, after }: Change): Annotation[] {
+  const changed = new Set([...before, ...after].map(({ id }) => id));
+  return [...annotations.filter(({ id }) => !changed.has(id)), ...after].sort(
+    (a, b) => Number(a.createdAt > b.createdAt) - Number(a.createdAt < b.createdAt),
+  );
 }

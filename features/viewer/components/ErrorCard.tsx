@@ -1,0 +1,46 @@
+// Says why a document cannot be shown and, where its file is at fault, offers to delete the entry.
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import type { ButtonProps } from "@/components/Button";
+import { Notice } from "@/components/Notice";
+import { attempt, confirm } from "@/components/overlay";
+import { useApp } from "@/hooks/useApp";
+import { deleteDocuments, getDocument } from "@/services/library";
+import type { MessageKey } from "@/types/messages";
+
+export function ErrorCard({ documentId, reason }: { documentId: string; reason: MessageKey }) {
+  const { t } = useTranslation();
+  const ctx = useApp();
+  const navigation = useNavigation();
+
+  async function deleteEntry() {
+    const { name } = await getDocument(ctx.db, documentId);
+    const agreed = await confirm({
+      title: t("viewer.broken.confirm", { name }),
+      text: t("viewer.broken.confirmHint"),
+      action: t("common.delete"),
+      danger: true,
+    });
+    if (!agreed) return;
+    await deleteDocuments(ctx, [documentId]);
+    navigation.goBack();
+  }
+
+  const back: ButtonProps = { label: t("common.back"), onPress: navigation.goBack };
+  const remove: ButtonProps = {
+    label: t("viewer.broken.delete"),
+    icon: "trash-can-outline",
+    kind: "danger",
+    onPress: () => attempt(deleteEntry),
+  };
+  return (
+    <Notice
+      failed
+      icon="file-alert-outline"
+      title={t("viewer.broken.title")}
+      text={t(reason)}
+      buttons={reason.startsWith("viewer.broken") ? [back, remove] : [back]}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+// The document's name and page, undo and redo while marking, and the menu of the other jobs.
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { FlatHeader } from "@/components/FlatHeader";
+import { IconButton } from "@/components/IconButton";
+import { attempt, type MenuItem, showMenu } from "@/components/overlay";
+
+import { useMarks, useVisit, useVisitState } from "../hooks/useVisit";
+import { goTo, setMode } from "../store/visit";
+import { sign } from "./dialogs/SignatureSheet";
+import { showThumbnails } from "./dialogs/Thumbnails";
+import { TOOL_ICONS } from "./tools/icons";
+
+/** Brings the mark into view, so that nothing changes out of sight. */
+function StepButton({ step }: { step: "undo" | "redo" }) {
+  const { t } = useTranslation();
+  const visit = useVisit();
+  const change = useMarks(step === "undo" ? "done" : "undone").at(-1);
+
+  function take() {
+    const mark = change?.after[0] ?? change?.before[0];
+    const page = visit.pages.findIndex(({ id }) => id === mark?.pageId);
+    goTo(visit, { page, rect: mark?.rects[0] });
+    void attempt(visit.marks[step]);
+  }
+
+  return <IconButton icon={step} label={t(`common.${step}`)} disabled={!change} onPress={take} />;
+}
+
+export function ViewerHeader({ marking }: { marking: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const visit = useVisit();
+  const page = useVisitState("page") + 1;
+  const { id: documentId, name } = visit.document;
+
+  const thumbnails = {
+    label: t("viewer.thumbnails"),
+    icon: "view-grid-outline",
+    onPress: () => showThumbnails(visit),
+  } satisfies MenuItem;
+  const menu: MenuItem[] = [
+    { label: t("viewer.tools.signature"), icon: TOOL_ICONS.signature, onPress: () => sign(visit) },
+    { label: t("viewer.tools.pen"), icon: TOOL_ICONS.pen, onPress: () => setMode(visit, "pen") },
+    {
+      label: t("viewer.pages"),
+      icon: "file-document-multiple-outline",
+      onPress: () => navigation.navigate("ManagePages", { documentId }),
+    },
+    thumbnails,
+  ];
+
+  return (
+    <FlatHeader
+      title={name}
+      subtitle={t("common.pageOf", { page, total: visit.pages.length })}
+      onBack={navigation.goBack}
+      actions={
+        <>
+          {marking && <StepButton step="undo" />}
+          {marking && <StepButton step="redo" />}
+          {!marking && <IconButton {...thumbnails} />}
+          <IconButton
+            icon="dots-vertical"
+            label={t("viewer.more")}
+            onPress={() => showMenu(name, menu)}
+          />
+        </>
+      }
+    />
+  );
+}
