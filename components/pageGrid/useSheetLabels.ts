@@ -1,0 +1,18 @@
+// Numbers pages as the PDF will: a card's two sides share one number.
+import { useTranslation } from "react-i18next";
+
+import { groupBySheet } from "@/services/draft";
+import type { DraftPage } from "@/types/draft";
+
+export function useSheetLabels(pages: Partial<Pick<DraftPage, "kind">>[]) {
+  const { t } = useTranslation();
+  const sheets = groupBySheet(pages);
+  const labels = sheets.flatMap((sides, at) =>
+    sides.map(({ kind }, side) =>
+      t(kind !== "card" ? "common.page" : side === 0 ? "pages.front" : "pages.back", {
+        page: at + 1,
+      }),
+    ),
+  );
+  return { labels, count: t("common.pages", { count: sheets.length }) };
+}
