@@ -1,1 +1,3 @@
-export const textScreens = {};
+import { OcrResultScreen } from "./screens/OcrResultScreen";
+
+export const textScreens = { OcrResult: OcrResultScreen };

@@ -4,4 +4,4 @@ export { failureStore, readFirst, readingStore, whenRead } from "./progress";
 export { queueReading } from "./queue";
 export { resumeReading, stopReading } from "./reader";
 export { recognise } from "./recognise";
-export { continueReading, readDocument, readPageAgain } from "./requests";
+export { continueReading, languagesOf, readDocument, readPageAgain } from "./requests";

@@ -1,6 +1,5 @@
 // The pages that wait to be read. The queue is a table, so it survives a restart, and a page's
 // ticket goes when the page does.
-import { LANGUAGES } from "@/constants/languages";
 import type { Language } from "@/types/library";
 
 import type { Queries } from "../database";
@@ -90,8 +89,8 @@ export async function queueReading(
      ON CONFLICT (pageId) DO UPDATE SET ocr = excluded.ocr WHERE ocr = 'never'`,
     [ocr ? "ifNeeded" : "never", documentId, Number(ocr)],
   );
-  const ocrLanguages = languages.length > 0 ? languages : LANGUAGES;
-  await updateDocument(tx, documentId, { ocrLanguages, ocrState: ocr ? "running" : undefined });
+  const ocrState = ocr ? "running" : undefined;
+  await updateDocument(tx, documentId, { ocrLanguages: languages, ocrState });
   await settleStates(tx);
 }
 

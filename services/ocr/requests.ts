@@ -1,11 +1,17 @@
 // The runs that the user asks for. They go before those that started by themselves.
-import type { Language } from "@/types/library";
+import type { Document, Language } from "@/types/library";
 
 import type { Context } from "../context";
 import type { Queries } from "../database";
 import { getDocument, updateDocument } from "../library";
+import { getSettings } from "../settings";
 import { deskOf, failureStore } from "./progress";
 import { queuePages, queueReading, restartTickets } from "./queue";
+
+/** The languages last chosen for a document, or else the user's usual ones. */
+export function languagesOf(ctx: Context, { ocrLanguages }: Document): Language[] {
+  return ocrLanguages.length > 0 ? ocrLanguages : getSettings(ctx).defaultLangs;
+}
 
 function request(ctx: Context, documentId: string, queue: (tx: Queries) => Promise<unknown>) {
   return ctx.db.transaction(async (tx) => {
@@ -16,11 +22,15 @@ function request(ctx: Context, documentId: string, queue: (tx: Queries) => Promi
 }
 
 /** Reads the pages that are left: all of them at first, or the rest of a run that stopped. */
-export function continueReading(ctx: Context, documentId: string): Promise<void> {
+export function continueReading(
+  ctx: Context,
+  documentId: string,
+  chosen?: Language[],
+): Promise<void> {
   return request(ctx, documentId, async (tx) => {
-    const { ocrLanguages } = await getDocument(tx, documentId);
+    const languages = chosen ?? languagesOf(ctx, await getDocument(tx, documentId));
     await restartTickets(tx, documentId);
-    await queueReading(tx, documentId, { ocr: true, languages: ocrLanguages });
+    await queueReading(tx, documentId, { ocr: true, languages });
   });
 }
 

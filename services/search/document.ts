@@ -6,6 +6,7 @@ import type { Hit } from "@/types/text";
 
 import type { Context } from "../context";
 import type { Queries } from "../database";
+import { countUnread } from "../text";
 import { canSearch, withAlike } from "./lookup";
 import { hitsOnPage } from "./pageHits";
 
@@ -48,9 +49,6 @@ export async function searchDocument(
   query: string,
   signal?: AbortSignal,
 ): Promise<{ hits: Hit[]; unread: number }> {
-  const [{ unread }] = await db.all<{ unread: number }>(
-    "SELECT count(*) AS unread FROM unreadPages WHERE documentId = ?",
-    [documentId],
-  );
+  const unread = await countUnread(db, documentId);
   return { hits: canSearch(query) ? await findQuery(db, documentId, query, signal) : [], unread };
 }

@@ -1,7 +1,15 @@
 export { movePageText } from "@/core/text/readings";
 
 export { headingOf } from "./heading";
-export { hiddenLines, readPageText, shownLines, writePageText } from "./records";
+export {
+  correctionProblem,
+  correctPage,
+  plainDocument,
+  type PlainPage,
+  plainPage,
+  writeTextFile,
+} from "./plain";
+export { countUnread, hiddenLines, readPageText, shownLines, writePageText } from "./records";
 export { pageTextSchema } from "./schema";
 
 /** The tables to watch, for a screen that shows a page's text. */

@@ -102,6 +102,11 @@ export async function writePageText(
   if (text) await addToIndex(tx, pageId, text);
 }
 
+/** How many of a document's pages have neither a sound text layer nor OCR. */
+export async function countUnread(db: Queries, documentId: string): Promise<number> {
+  return (await db.all("SELECT 1 FROM unreadPages WHERE documentId = ?", [documentId])).length;
+}
+
 /** The page's one reading, for snapping and headings. */
 export async function shownLines(db: Queries, pageId: string): Promise<Line[]> {
   return bestReading((await readPageText(db, pageId)) ?? NO_TEXT);

@@ -1,18 +1,18 @@
 // Judges whether a Latin spelling can be a Devanagari word, by the cheapest way to line them up.
-import { ANUSVARA, CONSONANTS, INHERENT, LAST_ANUSVARA, VOWELS } from "./spellings";
+import { ANUSVARA, CONSONANTS, DIPHTHONGS, INHERENT, LAST_ANUSVARA, VOWELS } from "./spellings";
 
 const COST = {
   loose: 2,
   /** A letter typed twice. */
   doubled: 1,
-  /** An "a" inside a conjunct, an "h" or the silent "e" of English. */
+  /** An "a" inside a conjunct, a glide, an "h" or the silent "e" of English. */
   softExtra: 3,
   /** Any other letter too many, or a sound left out. */
   slip: 4,
 };
 
 /** Short words have close neighbours, so they must be spelled more exactly than long ones. */
-const allowedCost = (spelling: string) => spelling.length - 1;
+const allowedCost = (spelling: string) => (spelling.length + 3) / 2;
 
 type Ways = { letters: string; cost: number }[];
 
@@ -25,53 +25,49 @@ function parse(ways: string): Ways {
   );
 }
 
-const WAYS = new Map(
-  Object.entries({
-    ...CONSONANTS,
-    ...VOWELS,
-    "\u0902": ANUSVARA,
-    a: INHERENT,
-    n: LAST_ANUSVARA,
-  }).map(([sound, ways]) => [sound, parse(ways)]),
-);
-const SOUND = new RegExp([...WAYS.keys()].join("|"), "g");
+/** "a" stands for the inherent vowel and "n" for a last anusvara. */
+const UNWRITTEN = { a: INHERENT, n: LAST_ANUSVARA };
+const SOUNDS = { ...CONSONANTS, ...VOWELS, ...DIPHTHONGS, ...UNWRITTEN, "\u0902": ANUSVARA };
+const WAYS = new Map(Object.entries(SOUNDS).map(([sound, ways]) => [sound, parse(ways)]));
+const LONGEST_SOUND = Math.max(...Object.keys(SOUNDS).map((sound) => sound.length));
 
-/** "a" stands for the inherent vowel and "n" for a last anusvara. A doubled consonant is one. */
-function soundsOf(word: string): Ways[] {
-  const spoken = word
+const VIRAMA = "\u094d";
+
+/** The word with its unwritten sounds put in. A doubled consonant counts as one. */
+const spoken = (word: string) =>
+  word
     .replace(/([क-ह])्(?=\1)|च्(?=छ)|त्(?=थ)|द्(?=ध)|ट्(?=ठ)|क्(?=ख)/g, "")
     .replace(/[क-ह](?![\u093e-\u094d])/g, "$&a")
     .replace(/\u0902$/, "n");
-  return (spoken.match(SOUND) ?? []).map((sound) => WAYS.get(sound) ?? []);
-}
 
 function extraCost(spelling: string, at: number): number {
   if (spelling[at] === spelling[at + 1] && !"eo".includes(spelling[at])) return COST.doubled;
   return "aehy".includes(spelling[at]) ? COST.softExtra : COST.slip;
 }
 
-export function spellingCost(spelling: string, word: string): number {
-  const extras = [...spelling].map((_, at) => extraCost(spelling, at));
-  const withExtras = (costs: number[]) => {
-    extras.forEach((extra, at) => (costs[at + 1] = Math.min(costs[at + 1], costs[at] + extra)));
-    return costs;
-  };
-  // The least cost of spelling the sounds so far with the first n letters, for each n.
-  let costs = withExtras([0, ...extras.map(() => Infinity)]);
-  for (const ways of soundsOf(word)) {
-    const next = costs.map((cost) => cost + COST.slip);
-    costs.forEach((before, at) => {
-      for (const { letters, cost } of ways) {
-        const end = at + letters.length;
-        if (spelling.startsWith(letters, at)) next[end] = Math.min(next[end], before + cost);
-      }
-    });
-    costs = withExtras(next);
-  }
-  return costs[spelling.length];
-}
-
 /** Both are folded. */
 export function soundsLike(spelling: string, word: string): boolean {
-  return spellingCost(spelling, word) <= allowedCost(spelling);
+  const sounds = spoken(word);
+  /** For each pair of places in the two, the largest budget that has proved too small. */
+  const failed = new Map<number, number>();
+
+  function restFits(heard: number, typed: number, budget: number): boolean {
+    const pair = heard * (spelling.length + 1) + typed;
+    if (budget < 0 || budget <= (failed.get(pair) ?? -1)) return false;
+    if (heard === sounds.length && typed === spelling.length) return true;
+    failed.set(pair, budget);
+    for (let end = heard + 1; end <= Math.min(heard + LONGEST_SOUND, sounds.length); end++) {
+      for (const { letters, cost } of WAYS.get(sounds.slice(heard, end)) ?? []) {
+        if (!spelling.startsWith(letters, typed)) continue;
+        if (restFits(end, typed + letters.length, budget - cost)) return true;
+      }
+    }
+    const omission = sounds[heard] === VIRAMA ? 0 : COST.slip;
+    return (
+      (heard < sounds.length && restFits(heard + 1, typed, budget - omission)) ||
+      (typed < spelling.length && restFits(heard, typed + 1, budget - extraCost(spelling, typed)))
+    );
+  }
+
+  return restFits(0, 0, allowedCost(spelling));
 }

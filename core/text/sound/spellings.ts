@@ -64,6 +64,16 @@ export const VOWELS = Object.fromEntries(
   Object.entries(VOWEL_FORMS).flatMap(([forms, ways]) => [...forms].map((form) => [form, ways])),
 );
 
+/** The long "i" of English, as in फाइल and लायसन्स. */
+export const DIPHTHONGS: Record<string, string> = {
+  "\u093eइ": "| i y igh",
+  "\u093eई": "| i y igh",
+  "\u093eय": "| i y igh",
+  आइ: "| i",
+  आई: "| i",
+  आय: "| i",
+};
+
 /** The vowel that a consonant carries when it has no sign. */
 export const INHERENT = "a - | e u o i aa";
 
