@@ -20,6 +20,12 @@ export const spell = (words: Word[]): string => words.map((word) => word.text).j
 
 export const atSamePlace = (a: Rect, b: Rect): boolean => overlapShare(a, b) > SAME_PLACE;
 
+/** Gives a test of whether a word lies on any of these lines. */
+export function coverOf(lines: Line[]): (word: Word) => boolean {
+  const boxes = lines.map(({ words }) => boxOf(words));
+  return (word) => boxes.some((box) => overlapShare(box, word.box) > 0);
+}
+
 /** Turns a box about the origin, which is enough to compare it with others turned alike. */
 export const spin = (box: Rect, degrees: number): Rect =>
   degrees === 0 ? box : turnRect(box, { width: 0, height: 0 }, addTurn(0, degrees));

@@ -1,6 +1,6 @@
 // Whether text reads as words, judged by how each script is spelled and with no dictionary.
 import type { RecognisedLine } from "@/types/recogniser";
-import type { Word } from "@/types/text";
+import type { Line, Word } from "@/types/text";
 
 const DEVANAGARI_LETTER = /[\u0900-\u0963\u0971-\u097f]/;
 
@@ -28,7 +28,11 @@ function isSpelled(part: string): boolean {
   return LATIN_CASE.test(letters) && !UNSPEAKABLE.test(letters.toLowerCase());
 }
 
-const partsOf = (text: string) => text.split(PUNCTUATION).filter(Boolean);
+const ADDRESS = /^\W?(?:https?:|www\.)|\w@[a-z]+\.[a-z]{2}/;
+
+/** Web and mail addresses keep to no spelling, and count neither way. */
+const partsOf = (text: string) =>
+  ADDRESS.test(text) ? [] : text.split(PUNCTUATION).filter(Boolean);
 
 /** The share of the letters and digits that stand in well-formed words, from 0 to 1. */
 export function plausibility(words: Word[]): number {
@@ -42,11 +46,21 @@ export function plausibility(words: Word[]): number {
   return all === 0 ? 0 : spelled / all;
 }
 
+/** Logos, stamps and pictures are read as scraps that fall below this. */
+const READABLE = 0.8;
+
+/** Whether a line is worth showing by itself: plausible, and with a word of some length. */
+export const readsAsWords = ({ words }: Line): boolean =>
+  words.some(({ text }) => /[\p{L}\p{M}]{3}/u.test(text)) && plausibility(words) >= READABLE;
+
 /** Specks and turned text are read as scraps of a letter or two; real words are longer. */
 const USUAL_WORD_LENGTH = 3.5;
 
 /** The recogniser's confidence in a line, or how plausible it is where there is none. */
-export function lineScore({ words, confidence }: RecognisedLine): number {
+export function lineScore({
+  words,
+  confidence,
+}: Pick<RecognisedLine, "words" | "confidence">): number {
   if (confidence !== null) return confidence;
   const length = words.reduce((sum, word) => sum + word.text.length, 0) / (words.length || 1);
   return plausibility(words) * Math.min(1, length / USUAL_WORD_LENGTH);

@@ -3,8 +3,9 @@
 import type { Rect, Rotation } from "@/types/geometry";
 import type { Line, PageTextRecord } from "@/types/text";
 
-import { fold } from "./fold";
-import { atSamePlace, keepWords, moveLines, wordsOf } from "./lines";
+import { atSamePlace, coverOf, keepWords, moveLines, wordsOf } from "./lines";
+import { inReadingOrder } from "./order";
+import { plausibility, readsAsWords } from "./plausible";
 
 export const NO_TEXT: PageTextRecord = {
   layer: [],
@@ -24,8 +25,16 @@ export function searchedReadings(record: PageTextRecord): Line[][] {
   return readings.filter((lines) => lines.length > 0);
 }
 
+/** A sound layer, and whatever OCR found beside it, as in a picture; else OCR alone. */
 export function bestReading(record: PageTextRecord): Line[] {
-  return searchedReadings(record)[0] ?? [];
+  const { layer, sound, recognised, correction } = record;
+  if (correction) return correction.lines;
+  if (!recognised) return layer;
+  if (!sound) return recognisedLines(record);
+  const isCovered = coverOf(layer);
+  const beside = keepWords(recognisedLines(record), (word) => !isCovered(word));
+  const pictured = beside.filter((line) => plausibility(line.words) > 0);
+  return beside.some(readsAsWords) ? inReadingOrder([...layer, ...pictured]) : layer;
 }
 
 /** What the best reading has and the stored file lacks. */
@@ -33,12 +42,11 @@ export function missingFromFile(record: PageTextRecord): Line[] {
   const best = bestReading(record);
   if (best === record.layer) return [];
   if (!record.sound) return best;
-  const held = wordsOf(record.layer);
-  return keepWords(
-    best,
-    ({ text, box }) =>
-      !held.some((word) => atSamePlace(word.box, box) && fold(word.text) === fold(text)),
-  );
+  const held = wordsOf(record.layer).map(({ text, box }) => ({ text: text.normalize(), box }));
+  return keepWords(best, ({ text, box }) => {
+    const composed = text.normalize();
+    return !held.some((word) => word.text === composed && atSamePlace(word.box, box));
+  });
 }
 
 /** Carries a page's text along when the page is turned or its picture is placed anew. */

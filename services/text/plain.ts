@@ -10,7 +10,7 @@ import type { Context } from "../context";
 import type { Queries } from "../database";
 import { getPages } from "../library";
 import { pages } from "../library/tables";
-import { withScratch } from "../storage";
+import { moveToOutbox, withScratch } from "../storage";
 import { readPageText, writePageText } from "./records";
 
 export interface PlainPage {
