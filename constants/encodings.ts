@@ -1,23 +1,35 @@
 // The ladder of page encodings, from the one that pages are saved in to the smallest legible one.
 
-/** Sides are in pixels, on the page's longer side. Qualities are JPEG's, from 0 to 1. */
+/** Sides are in pixels, on the page's longer side. */
 export interface Encoding {
   maskSide: number;
-  /** Under a mask, where only tints and photographs are left. */
+  /** For the JPEG under a mask, when only tints and rules are left for it. */
   groundSide: number;
-  /** For a JPEG that has writing to carry. */
+  /** For that JPEG when a picture or faint writing is left. */
   detailSide: number;
+  /** For a page that is one JPEG. */
+  plainSide: number;
+  /** JPEG's, from 0 to 1. */
   quality: number;
+  /** With more faint writing than this share of its strong writing, a page is one JPEG. */
+  faintShare: number;
 }
 
 export const ENCODINGS: Encoding[] = [
-  { maskSide: 3000, groundSide: 1100, detailSide: 2200, quality: 0.6 },
-  { maskSide: 2600, groundSide: 900, detailSide: 1900, quality: 0.5 },
-  { maskSide: 2300, groundSide: 750, detailSide: 1650, quality: 0.42 },
-  { maskSide: 2050, groundSide: 620, detailSide: 1450, quality: 0.36 },
-  { maskSide: 1800, groundSide: 520, detailSide: 1300, quality: 0.3 },
-  { maskSide: 1600, groundSide: 440, detailSide: 1150, quality: 0.25 },
-  { maskSide: 1400, groundSide: 380, detailSide: 1000, quality: 0.2 },
-];
+  [3000, 900, 1600, 2200, 0.6, 0.05],
+  [2600, 800, 1300, 1900, 0.5, 0.05],
+  [2300, 700, 1100, 1650, 0.42, 0.1],
+  [2050, 600, 950, 1450, 0.36, 0.1],
+  [1800, 520, 850, 1300, 0.3, 0.2],
+  [1600, 440, 750, 1150, 0.25, 0.2],
+  [1400, 380, 650, 1000, 0.2, 0.2],
+].map(([maskSide, groundSide, detailSide, plainSide, quality, faintShare]) => ({
+  maskSide,
+  groundSide,
+  detailSide,
+  plainSide,
+  quality,
+  faintShare,
+}));
 
 export const SMALLEST_LEVEL = ENCODINGS.length - 1;

@@ -7,7 +7,6 @@ import {
   type SkCanvas,
   Skia,
   type SkImage,
-  type SkShader,
   StrokeCap,
   StrokeJoin,
   TileMode,
@@ -31,9 +30,8 @@ export interface Scene {
 
 export const sizeOf = (image: SkImage): Size => ({ width: image.width(), height: image.height() });
 
-function sample(image: SkImage, matrix: number[], mipmaps = MipmapMode.None): SkShader {
-  const { Clamp } = TileMode;
-  return image.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, mipmaps, Skia.Matrix(matrix));
+function sample(image: SkImage, matrix: number[], beyond: TileMode, mipmaps = MipmapMode.None) {
+  return image.makeShaderOptions(beyond, beyond, FilterMode.Linear, mipmaps, Skia.Matrix(matrix));
 }
 
 function drawPhoto(
@@ -46,9 +44,9 @@ function drawPhoto(
   const { photo, photoSize, light } = scene;
   const columns = [photoSize.width / photo.width(), photoSize.height / photo.height(), 1];
   const fromCopy = layout.fromPhoto.map((value, at) => value * columns[at % 3]);
-  const shaders = [sample(photo, fromCopy, mipmaps)];
+  const shaders = [sample(photo, fromCopy, TileMode.Decal, mipmaps)];
   if (recipe.filter !== "original") {
-    shaders.push(sample(light.image, layout.fromCover(sizeOf(light.image))));
+    shaders.push(sample(light.image, layout.fromCover(sizeOf(light.image)), TileMode.Clamp));
     const uniforms = [light.ink, recipe.threshold / THRESHOLD.max];
     shaders.push(effectOf(recipe.filter).makeShaderWithChildren(uniforms, [...shaders]));
   }
@@ -85,6 +83,8 @@ export function drawPage(
     ClipOp.Intersect,
     false,
   );
+  // A corner of the paper may lie outside the photo.
+  canvas.drawColor(Skia.Color("white"));
   drawPhoto(canvas, scene, recipe, layout, mipmaps);
   canvas.concat(Skia.Matrix(layout.fromPhoto));
   for (const stroke of recipe.strokes) drawStroke(canvas, stroke);

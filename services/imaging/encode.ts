@@ -25,8 +25,8 @@ interface Scan {
 async function encodeWithoutEngine(ctx: Context, { path, size, to }: Scan, maxBytes = Infinity) {
   const file = `${to}.jpg`;
   for (let level = 0; ; level++) {
-    const { detailSide, quality } = ENCODINGS[level];
-    const drawn = await ctx.device.images.redraw(path, file, { maxSide: detailSide, quality });
+    const { plainSide, quality } = ENCODINGS[level];
+    const drawn = await ctx.device.images.redraw(path, file, { maxSide: plainSide, quality });
     const bytes = (await ctx.files.size(file)) ?? 0;
     if (bytes <= maxBytes || level === SMALLEST_LEVEL) {
       return { size, ground: { ...drawn, path: file }, inks: [], bytes };

@@ -15,7 +15,7 @@ const SHARED = `
     half3 dark = saturate(1 - lit);
     // On bare paper, whatever is within a few percent of white is grain, or print from the back.
     half kept = smoothstep(0.04, 0.13, max(dark.r, max(dark.g, dark.b)));
-    return saturate(1 - dark * mix(1, kept / (1 - ink), bare));
+    return saturate(1 - dark * mix(1.08, kept / (1 - ink), bare));
   }`;
 
 const RESULTS = {
@@ -32,7 +32,8 @@ export function effectOf(filter: Exclude<Filter, "original">): SkRuntimeEffect {
     Skia.RuntimeEffect.Make(`${SHARED}
       half4 main(float2 at) {
         half4 light = lighting.eval(at);
-        half3 lit = photo.eval(at).rgb / light.rgb;
+        half4 seen = photo.eval(at);
+        half3 lit = seen.rgb / light.rgb + (1 - seen.a);
         return half4(${RESULTS[filter]}, 1);
       }`);
   if (!effect) throw new Error(`The ${filter} shader does not compile`);

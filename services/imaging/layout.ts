@@ -1,12 +1,15 @@
 // Where a photo's pixels fall on the finished page.
 import { homography, mapQuad, trueSize, wholeQuad } from "@/core/geometry/quads";
-import { shrinkTo } from "@/core/geometry/sizes";
+import { longerSide, shrinkTo } from "@/core/geometry/sizes";
 import { turnPoint, turnSize } from "@/core/geometry/turns";
 import type { Size } from "@/types/geometry";
 import type { Recipe } from "@/types/recipe";
 
 /** A4 at 256 dpi: about what a 12 MP photo holds of a page, and inside every GPU's limit. */
 export const PAGE_SIDE = 3000;
+
+/** Half a millimetre off each side of A4: the paper's blurred edge would leave a dark line. */
+const TRIM = 0.0017;
 
 /** Matrices are 3×3, row by row. */
 export interface PageLayout {
@@ -24,7 +27,11 @@ export function layOut(
 ): PageLayout {
   const flat = shrinkTo(corners ? trueSize(corners, photo) : photo, Math.min(maxSide, PAGE_SIDE));
   const inPhoto = corners ?? wholeQuad(photo);
-  const onPage = mapQuad(wholeQuad(flat), (corner) => turnPoint(corner, flat, rotation));
+  const trim = corners ? TRIM * longerSide(flat) : 0;
+  const beyond = (edge: number) => (edge > 0 ? edge + trim : -trim);
+  const onPage = mapQuad(wholeQuad(flat), ({ x, y }) =>
+    turnPoint({ x: beyond(x), y: beyond(y) }, flat, rotation),
+  );
   return {
     size: turnSize(flat, rotation),
     fromPhoto: homography(inPhoto, onPage),

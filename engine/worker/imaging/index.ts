@@ -1,41 +1,39 @@
 // The calls that work on a page's pixels.
-import { fromByteArray } from "base64-js";
-
 import { ENCODINGS, SMALLEST_LEVEL } from "@/constants/encodings";
-import { trueSize, wholeQuad } from "@/core/geometry/quads";
-import { scaleTo, shrinkTo } from "@/core/geometry/sizes";
-import type { ImagingCalls } from "@/types/calls/imaging";
+import { wholeQuad } from "@/core/geometry/quads";
+import type { EncodedPage, EncodeInput, ImagingCalls } from "@/types/calls/imaging";
 
-import { encodeJpeg, readPixels, withBitmap } from "../pixels";
-import type { Handlers } from "../task";
-import { flatten } from "./flatten";
-import { close, interleave } from "./planes";
+import { withBitmap } from "../pixels";
+import type { Handlers, Task } from "../task";
+import { encodeLayers, encodePlain, type Layers } from "./encode";
+import { measureLight } from "./light";
+
+const bytesOf = ({ ground, inks }: Layers) =>
+  inks.reduce((sum, ink) => sum + ink.bytes.length, ground?.bytes.length ?? 0);
+
+async function encodePage(page: ImageBitmap, input: EncodeInput, task: Task): Promise<EncodedPage> {
+  const { to, plain, level = 0, maxBytes = Infinity } = input;
+  const layers = await (plain ? encodePlain : encodeLayers)(page, ENCODINGS[level]);
+  if (bytesOf(layers) > maxBytes && level < SMALLEST_LEVEL) {
+    return encodePage(page, { ...input, level: level + 1 }, task);
+  }
+
+  function store<Layer extends { bytes: Uint8Array }>({ bytes, ...layer }: Layer, ending: string) {
+    task.write(to + ending, bytes);
+    return { ...layer, path: to + ending };
+  }
+  return {
+    size: { width: page.width, height: page.height },
+    ground: layers.ground && store(layers.ground, ".jpg"),
+    inks: layers.inks.map((ink, index) => store(ink, `-${index}.g4`)),
+    bytes: bytesOf(layers),
+  };
+}
 
 export const imagingHandlers: Handlers<ImagingCalls> = {
   measureLight: async ({ path, corners }, task) =>
-    withBitmap(await task.open(path), (photo) => {
-      const page = corners ?? wholeQuad(photo);
-      const size = scaleTo(trueSize(page, photo), 256);
-      const cells = interleave(
-        flatten(photo, page, size).channels.map((plane) => close(plane, size, 12)),
-      );
-      return { ...size, cells: fromByteArray(new Uint8Array(cells.buffer)), ink: 0.15 };
-    }),
+    withBitmap(await task.open(path), (photo) => measureLight(photo, corners ?? wholeQuad(photo))),
 
-  encodePage: async ({ path, to, level = 0, maxBytes = Infinity }, task) =>
-    withBitmap(await task.open(path), async (page) => {
-      for (let rung = level; ; rung++) {
-        const size = shrinkTo(page, ENCODINGS[rung].detailSide);
-        const jpeg = await encodeJpeg(readPixels(page, size), ENCODINGS[rung].quality);
-        if (jpeg.length > maxBytes && rung < SMALLEST_LEVEL) continue;
-        const ground = { ...size, path: `${to}.jpg` };
-        task.write(ground.path, jpeg);
-        return {
-          size: { width: page.width, height: page.height },
-          ground,
-          inks: [],
-          bytes: jpeg.length,
-        };
-      }
-    }),
+  encodePage: async (input, task) =>
+    withBitmap(await task.open(input.path), (page) => encodePage(page, input, task)),
 };

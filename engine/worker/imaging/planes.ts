@@ -70,3 +70,65 @@ export function erode(plane: Plane, size: Size, radius: number): Plane {
 export function close(plane: Plane, size: Size, radius: number): Plane {
   return erode(dilate(plane, size, radius), size, radius);
 }
+
+/** The size in cells of `cell` pixels a side. */
+export function inCells({ width, height }: Size, cell: number): Size {
+  return { width: Math.ceil(width / cell), height: Math.ceil(height / cell) };
+}
+
+/** For each of `length` pixels along a side, which of `count` even shares of it holds the pixel. */
+export function sharesOf(length: number, count: number): Int32Array {
+  return Int32Array.from({ length }, (_, at) => ((at + 0.5) * count) / length);
+}
+
+/** Shrinks a plane by averaging. */
+export function shrink(plane: Plane, from: Size, to: Size): Float32Array {
+  const [columns, rows] = [sharesOf(from.width, to.width), sharesOf(from.height, to.height)];
+  const sums = new Float32Array(to.width * to.height);
+  const counts = new Uint16Array(sums.length);
+  for (let y = 0, at = 0; y < from.height; y++) {
+    for (let x = 0, row = rows[y] * to.width; x < from.width; x++, at++) {
+      sums[row + columns[x]] += plane[at];
+      counts[row + columns[x]]++;
+    }
+  }
+  return sums.map((sum, at) => sum / counts[at]);
+}
+
+/** The value that this share of the values lies below. There must be some. */
+export function quantile(values: ArrayLike<number>, share: number): number {
+  return Float32Array.from(values).sort()[Math.floor(share * (values.length - 1))];
+}
+
+/** The mean of the values within `radius`. What lies outside the plane counts as 0. */
+export function blur(
+  plane: ArrayLike<number>,
+  { width, height }: Size,
+  radius: number,
+): Float32Array {
+  function along(
+    from: ArrayLike<number>,
+    lines: number,
+    lineStep: number,
+    length: number,
+    step: number,
+  ) {
+    const to = new Float32Array(from.length);
+    for (let line = 0, start = 0; line < lines; line++, start += lineStep) {
+      for (let at = -radius, sum = 0; at < length; at++) {
+        if (at + radius < length) sum += from[start + (at + radius) * step];
+        if (at > radius) sum -= from[start + (at - radius - 1) * step];
+        if (at >= 0) to[start + at * step] = sum / (2 * radius + 1);
+      }
+    }
+    return to;
+  }
+  return along(along(plane, height, width, width, 1), width, 1, height, width);
+}
+
+/** 1 at each index that passes the test, and 0 elsewhere. */
+export function where({ width, height }: Size, passes: (at: number) => unknown): Plane {
+  const plane = new Uint8Array(width * height);
+  for (let at = 0; at < plane.length; at++) if (passes(at)) plane[at] = 1;
+  return plane;
+}

@@ -1,11 +1,10 @@
-// A small, flat copy of the page in a photo.
+// A small, flat copy of the page in a photo. Where the page runs off the photo, it is black.
 import { homography, mapQuad, trueSize, wholeQuad } from "@/core/geometry/quads";
-import { clamp } from "@/core/geometry/rects";
 import { longerSide, shrinkTo } from "@/core/geometry/sizes";
 import type { Quad, Size } from "@/types/geometry";
 
-import { readPixels } from "../pixels";
-import type { Planes } from "./planes";
+import { readPixels } from "../../pixels";
+import type { Planes } from "../planes";
 
 export function flatten(photo: ImageBitmap, corners: Quad, size: Size): Planes {
   const scale = longerSide(size) / longerSide(trueSize(corners, photo));
@@ -20,8 +19,9 @@ export function flatten(photo: ImageBitmap, corners: Quad, size: Size): Planes {
   for (let y = 0.5, at = 0; y < size.height; y++) {
     for (let x = 0.5; x < size.width; x++, at++) {
       const depth = g * x + h * y + i;
-      const column = clamp(Math.floor((a * x + b * y + c) / depth), 0, width - 1);
-      const row = clamp(Math.floor((d * x + e * y + f) / depth), 0, height - 1);
+      const column = Math.floor((a * x + b * y + c) / depth);
+      const row = Math.floor((d * x + e * y + f) / depth);
+      if (column < 0 || column >= width || row < 0 || row >= height) continue;
       const from = 4 * (row * width + column);
       red[at] = data[from];
       green[at] = data[from + 1];

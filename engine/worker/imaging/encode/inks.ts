@@ -1,0 +1,72 @@
+// Sorts the mask's pixels into the few inks of the page, so that a blue stamp stays blue.
+import { blur, erode, type Plane, type Planes, sharesOf } from "../planes";
+import { groupAlike } from "./groups";
+import type { Survey } from "./survey";
+
+/** Blur makes thin strokes paler than thick ones, so depth counts for less than hue. */
+const DEPTH_WEIGHT = 0.45;
+
+/** Of a cell's ink, what is within this of its darkest pixel shows the ink's own colour. */
+const CORE = 32;
+
+/** Even the core of a thin stroke is paler than its ink. This gamma gives that back. */
+const DEEPENING = 1.3;
+
+/** For each cell: the sums of red, green and blue over the core of its ink, and their count. */
+function sumCores({ data, width, height }: ImageData, mask: Plane, { greys, cells }: Survey) {
+  const sums = [0, 1, 2, 3].map(() => new Float32Array(cells.darkest.length));
+  const darkest = erode(cells.darkest, cells, 1);
+  const used = new Uint8Array(darkest.length);
+  for (let y = 0, at = 0; y < height; y++) {
+    for (let x = 0, row = Math.floor(y / cells.side) * cells.width; x < width; x++, at++) {
+      if (!mask[at]) continue;
+      const cell = row + Math.floor(x / cells.side);
+      used[cell] = 1;
+      // The fringe counts a little, so that no cell with ink is left without a colour.
+      const weight = greys[at] < darkest[cell] + CORE ? 1 : 0.05;
+      for (let c = 0; c < 3; c++) sums[c][cell] += weight * data[4 * at + c];
+      sums[3][cell] += weight;
+    }
+  }
+  return { sums, inked: [...used.keys()].filter((cell) => used[cell]) };
+}
+
+const toHex = (colour: number[]) =>
+  `#${colour.map((value) => Math.round(value).toString(16).padStart(2, "0")).join("")}`;
+
+/** Numbers the mask's pixels by their ink, from 1, and gives the inks' colours. */
+export function sortInks(pixels: ImageData, mask: Plane, survey: Survey, ground: Planes): string[] {
+  const { cells } = survey;
+  const { sums, inked } = sumCores(pixels, mask, survey);
+  const around = sums.map((sum) => blur(sum, cells, 1));
+  const [columns, rows] = [
+    sharesOf(cells.width, ground.width),
+    sharesOf(cells.height, ground.height),
+  ];
+
+  // An ink is known by what it takes from its ground, so black on a blue box is still black.
+  const looks = inked.map((cell) => {
+    const under = rows[Math.floor(cell / cells.width)] * ground.width + columns[cell % cells.width];
+    const taken = ground.channels.map((paper, c) =>
+      Math.max(0.01, 1 - around[c][cell] / around[3][cell] / (paper[under] + 1)),
+    );
+    const depth = Math.max(...taken);
+    return [...taken.map((share) => share / depth), DEPTH_WEIGHT * depth];
+  });
+  const groups = groupAlike(looks).map((group) => group.map((index) => inked[index]));
+
+  const numbers = new Uint8Array(sums[3].length);
+  groups.forEach((group, index) => group.forEach((cell) => (numbers[cell] = index + 1)));
+  for (let y = 0, at = 0; y < pixels.height && groups.length > 1; y++) {
+    for (let x = 0, row = Math.floor(y / cells.side) * cells.width; x < pixels.width; x++, at++) {
+      if (mask[at]) mask[at] = numbers[row + Math.floor(x / cells.side)];
+    }
+  }
+
+  return groups.map((group) => {
+    const [red, green, blue, weight] = sums.map((sum) =>
+      group.reduce((all, cell) => all + sum[cell], 0),
+    );
+    return toHex([red, green, blue].map((total) => 255 * (total / weight / 255) ** DEEPENING));
+  });
+}

@@ -1,0 +1,37 @@
+// Decides, pixel by pixel, what is ink.
+import type { Size } from "@/types/geometry";
+
+import { erode, type Plane } from "../planes";
+import type { Survey } from "./survey";
+
+/** Where a stroke's edge lies, from the ink nearby (0) to the paper (1). */
+const EDGE = 0.55;
+
+/** Sharpening keeps the hairlines and the small loops that the lens has blurred. */
+const SHARPENING = 0.25;
+
+/** A doubtful pixel follows the one above it: edges come out smoother, and G4 codes them shorter. */
+const DOUBT = 0.06;
+
+/** 1 for ink and 0 for ground. */
+export function cutMask({ greys, cells, paper, maskable }: Survey, { width, height }: Size): Plane {
+  const ink = erode(cells.darkest, cells, 1);
+  const mask = new Uint8Array(greys.length);
+  const reach = Math.max(1, Math.round(cells.side / 4));
+  for (let y = 0; y < height; y++) {
+    const [up, down] = [width * Math.min(reach, y), width * Math.min(reach, height - 1 - y)];
+    const [first, last] = [y * width, (y + 1) * width - 1];
+    let cell = Math.floor(y / cells.side) * cells.width;
+    for (let start = first; start <= last; start += cells.side, cell++) {
+      if (!maskable[cell]) continue;
+      const contrast = paper[cell] - ink[cell];
+      for (let at = start; at < start + cells.side && at <= last; at++) {
+        const beside = greys[Math.max(at - reach, first)] + greys[Math.min(at + reach, last)];
+        const peak = 4 * greys[at] - beside - greys[at - up] - greys[at + down];
+        const edge = y > 0 && mask[at - width] ? EDGE + DOUBT : EDGE - DOUBT;
+        if (greys[at] + SHARPENING * peak < ink[cell] + edge * contrast) mask[at] = 1;
+      }
+    }
+  }
+  return mask;
+}
