@@ -1,5 +1,6 @@
 // Text recognition with ML Kit's bundled models.
 import TextRecognition, {
+  type TextElement,
   type TextLine,
   TextRecognitionScript,
 } from "@react-native-ml-kit/text-recognition";
@@ -12,12 +13,16 @@ import { fileAt } from "./places";
 const MODELS = { latin: TextRecognitionScript.LATIN, devanagari: TextRecognitionScript.DEVANAGARI };
 
 /** Our patch adds these on Android. ML Kit for iOS has neither. */
-type PatchedLine = TextLine & { confidence?: number; angle?: number };
+type Patched<Found> = Found & { confidence?: number; angle?: number };
 
-function lineOf(line: PatchedLine): RecognisedLine {
+function lineOf(line: Patched<TextLine>): RecognisedLine {
   // Android may leave a word's box out, and then the line's own has to do.
-  const words = line.elements.flatMap(({ text, frame = line.frame }) =>
-    frame ? { text, box: { x: frame.left, y: frame.top, w: frame.width, h: frame.height } } : [],
+  const words = line.elements.flatMap(
+    ({ text, frame = line.frame, confidence }: Patched<TextElement>) => {
+      if (!frame) return [];
+      const box = { x: frame.left, y: frame.top, w: frame.width, h: frame.height };
+      return { text, box, confidence: confidence || undefined };
+    },
   );
   // ML Kit gives 0 for a confidence that it does not know.
   return { words, confidence: line.confidence || null, angle: line.angle ?? null };

@@ -1,1 +1,27 @@
-module.exports = [];
+// Runs each test of this folder under Expo's Android preset and under its iOS one.
+module.exports = ["android", "ios"].map((platform) => {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const caller = { name: "metro", bundler: "jest", platform };
+  return {
+    ...preset,
+    displayName: platform,
+    testMatch: ["<rootDir>/test/phone/*.test.{ts,tsx}"],
+    // Without it, Reanimated looks for a UI thread.
+    resolver: "react-native-worklets/jest/resolver",
+    transform: {
+      "\\.(html|script|ttf)$": "<rootDir>/test/phone/assetPath.js",
+      ...preset.transform,
+      "\\.[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"], caller }],
+    },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace("|expo|", "|expo|@shopify|reanimated-color-picker|"),
+    ),
+    setupFiles: [
+      ...preset.setupFiles,
+      "react-native-gesture-handler/jestSetup",
+      "@shopify/react-native-skia/jestSetup.js",
+      "<rootDir>/test/phone/hermes.ts",
+    ],
+    setupFilesAfterEnv: ["<rootDir>/test/phone/doubles/index.ts"],
+  };
+});

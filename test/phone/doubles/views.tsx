@@ -1,0 +1,77 @@
+// The native views: expo-camera's, react-native-pdf's and react-native-webview's.
+import fs from "node:fs";
+
+import { useEffect, useEffectEvent, useImperativeHandle, useRef } from "react";
+import { View } from "react-native";
+
+import { android, cached, disk, pathOf } from "./handset";
+import { nodeEngine } from "../../support/engine";
+
+/** Runs once, a moment after mounting, as a native view's first event does. */
+function useStart(start) {
+  const begin = useEffectEvent(start);
+  useEffect(() => {
+    const stopping = Promise.resolve().then(() => begin());
+    return () => void stopping.then((stop) => stop?.());
+  }, []);
+}
+
+export const cameraPermission = { status: "undetermined", answer: "granted" };
+
+function CameraView({ ref, ...props }) {
+  const ready = useRef(false);
+  useStart(() => {
+    ready.current = true;
+    props.onCameraReady();
+  });
+  useImperativeHandle(ref, () => ({
+    async takePictureAsync() {
+      if (!ready.current) return new Promise(() => {});
+      const jpeg = fs.readFileSync("dev/public/samples/invoice.jpg");
+      return !android && jpeg.length > disk.free ? {} : { uri: cached("Camera", jpeg) };
+    },
+  }));
+  return <View testID="camera" {...props} />;
+}
+
+export const expoCamera = {
+  CameraView,
+  Camera: {
+    getCameraPermissionsAsync: async () => ({ status: cameraPermission.status }),
+    requestCameraPermissionsAsync: async () => ({
+      status: (cameraPermission.status = cameraPermission.answer),
+    }),
+  },
+};
+
+export const pdfLoads = jest.fn();
+
+/** Any change of a native prop loads the file again. */
+export function Pdf({ ref, ...props }) {
+  const nativeProps = JSON.stringify(props);
+  useEffect(() => void pdfLoads(JSON.parse(nativeProps)), [nativeProps]);
+  useStart(() => {
+    if (fs.existsSync(pathOf(props.source.uri))) props.onPageChanged(props.page);
+    else props.onError(new Error("Load pdf failed"));
+  });
+  useImperativeHandle(ref, () => ({ setPage: (page) => props.onPageChanged(page) }));
+  return <View testID="reader" {...props} />;
+}
+
+/** Runs the real worker in Node. The host page itself is tested in Chromium. */
+export function WebView({ ref, ...props }) {
+  const link = useRef(null);
+  useStart(async () => {
+    const { source, allowFileAccess, allowFileAccessFromFileURLs, allowingReadAccessToURL } = props;
+    const readable = android ? allowFileAccess : source.uri.startsWith(allowingReadAccessToURL);
+    if (!readable || !fs.existsSync(pathOf(source.uri))) return props.onError();
+    const onMessage = (data) => props.onMessage({ nativeEvent: { data } });
+    if (!allowFileAccessFromFileURLs) return onMessage("died");
+    const onDeath = android ? props.onRenderProcessGone : props.onContentProcessDidTerminate;
+    link.current = await nodeEngine(pathOf(allowingReadAccessToURL)).start({ onMessage, onDeath });
+    onMessage("ready");
+    return link.current.stop;
+  });
+  useImperativeHandle(ref, () => ({ postMessage: (text) => link.current?.send(text) }));
+  return <View testID="engine" {...props} />;
+}
