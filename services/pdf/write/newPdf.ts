@@ -9,7 +9,7 @@ import type { Rect, Size } from "@/types/geometry";
 import type { Job } from "@/types/jobs";
 
 import { type Footer, FOOTER_HEIGHT, putFooter } from "./footer";
-import { type Entries, make } from "./objects";
+import { changed, make } from "./objects";
 import { picturePage } from "./picturePage";
 import { startWriter } from "./writer";
 import type { Context } from "../../context";
@@ -24,6 +24,11 @@ export interface ScanPage {
 /** Fits a picture on A4, clear of the footer. */
 export function placePicture(size: Size, footer: boolean): Rect {
   return fitInto(size, { x: 0, y: 0, w: A4.width, h: A4.height - (footer ? FOOTER_HEIGHT : 0) });
+}
+
+export function infoFor(date: string | Date): PDFDict {
+  const CreationDate = PDFString.fromDate(new Date(date));
+  return make.obj({ Producer: PDFString.of("Tipan"), CreationDate });
 }
 
 export async function startPdf({ files, device }: Context, to: string, date: string | Date) {
@@ -45,12 +50,11 @@ export async function startPdf({ files, device }: Context, to: string, date: str
       const footer = page.footer ? shared : undefined;
       await addPage(await picturePage(writer, files, { ...page, sheet, footer }), ref);
     },
-    async finish(catalog?: Entries) {
+    async finish(catalog?: PDFDict) {
       await writer.put(make.obj({ Type: "Pages", Kids, Count: Kids.length }), Pages);
-      const CreationDate = PDFString.fromDate(new Date(date));
       await writer.finish({
-        Root: await writer.put(make.obj({ Type: "Catalog", Pages, ...catalog })),
-        Info: await writer.put(make.obj({ Producer: PDFString.of("Tipan"), CreationDate })),
+        Root: await writer.put(changed(catalog, { Type: "Catalog", Pages })),
+        Info: await writer.put(infoFor(date)),
       });
     },
   };

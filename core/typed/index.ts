@@ -1,0 +1,2 @@
+export { readLimit } from "./limit";
+export { readPages } from "./pages";

@@ -1,0 +1,58 @@
+// Pages as JPEG files, each under the limit, for portals that take no PDF.
+import { ENCODINGS } from "@/constants/encodings";
+import { throwIfCancelled } from "@/core/jobs";
+import type { Job } from "@/types/jobs";
+
+import type { Context } from "../context";
+import { climbDown, type Sized, TooLarge } from "./fit/ladder";
+import { NO_LIMIT, type Order, sizeOf } from "./order";
+import { pdfCopy } from "./pdfCopy";
+import { drawPage } from "./pictures";
+
+/** Above the PDF's rungs: a JPEG has no sharp mask, and its limit is for one page alone. */
+const RUNGS = [
+  { detailSide: 3000, quality: 0.82 },
+  { detailSide: 2700, quality: 0.76 },
+  { detailSide: 2450, quality: 0.69 },
+  ...ENCODINGS,
+];
+
+async function fitJpeg(ctx: Context, from: string, to: string, limit: number, { signal }: Job) {
+  async function tryRung(rung: number) {
+    throwIfCancelled(signal);
+    const [{ detailSide: maxSide, quality }, path] = [RUNGS[rung], `${to}-rung-${rung}.jpg`];
+    const size = await ctx.device.images.redraw(from, path, { maxSide, quality });
+    return { path, size, bytes: await sizeOf(ctx, path) };
+  }
+  return climbDown({ rungs: RUNGS.length, limit, topBytes: await sizeOf(ctx, from), tryRung });
+}
+
+export async function jpegCopies(ctx: Context, order: Order, folder: string, job: Job) {
+  const { document, pages, annotations, limit } = order;
+  let flattened: Sized | undefined;
+
+  async function pictureOf(at: number, to: string): Promise<string> {
+    const [page, { signal }] = [pages[at], job];
+    if (annotations.some(({ pageId }) => pageId === page.id)) {
+      flattened ??= await pdfCopy(ctx, { ...order, limit: NO_LIMIT }, folder, { signal });
+      return drawPage(ctx, { path: flattened.path, page: { ...page, index: at }, to }, signal);
+    }
+    // The scan itself is sharper than a drawing of its page, and has no margins.
+    if (page.imagePath && (!page.footer || order.dropsFooter)) return page.imagePath;
+    return drawPage(ctx, { path: document.filePath, page, to }, signal);
+  }
+
+  const copies = [];
+  for (const [done, page] of pages.entries()) {
+    job.onProgress?.({ done, total: pages.length });
+    const to = `${folder}/page-${page.index}`;
+    copies.push({
+      page,
+      ...(await fitJpeg(ctx, await pictureOf(done, `${to}.jpg`), to, limit, job)),
+    });
+    await ctx.files.remove(`${to}.jpg`);
+  }
+  const largest = Math.max(...copies.map(({ bytes }) => bytes));
+  if (largest > limit) throw new TooLarge(document.name, largest);
+  return copies;
+}

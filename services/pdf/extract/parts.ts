@@ -1,0 +1,116 @@
+// Follows references to find, weigh and copy all that a page needs, and nothing else.
+import { PDFArray, PDFDict, PDFName, PDFNull, type PDFObject, PDFRef } from "pdf-lib";
+
+import { createPruner, drawingsOf } from "./resources";
+import type { Reader } from "../read/reader";
+import { StoredStream } from "../read/source";
+import { dictOf, entry, itemsOf, numberOf } from "../read/values";
+import { changed, type Entries, make } from "../write/objects";
+import type { Writer } from "../write/writer";
+
+/** An indirect object as it will be copied. */
+export interface Part {
+  ref: PDFRef;
+  object: PDFObject;
+  stream?: StoredStream;
+  /** A little under what it will take. */
+  bytes: number;
+}
+
+/** Objects to put in the place of others; null leaves one out. */
+export type Swaps = Map<PDFObject, PDFObject | null>;
+
+/** Each of these leads on to the whole document. */
+const ROOTED = ["Catalog", "Pages", "StructTreeRoot", "StructElem"].map(PDFName.of);
+
+/** An editor's private data may hold every page again (14.5), and metadata their thumbnails. */
+const UNSEEN = { PieceInfo: undefined, Metadata: undefined };
+
+/** A copy whose references have gone through `swap`. */
+function mapRefs(object: PDFObject, swap: (ref: PDFRef) => PDFObject): PDFObject {
+  if (object instanceof PDFRef) return swap(object);
+  if (object instanceof PDFArray)
+    return make.obj(object.asArray().map((item) => mapRefs(item, swap)));
+  if (!(object instanceof PDFDict)) return object;
+  const copy = make.obj({});
+  for (const [key, value] of object.entries()) copy.set(key, mapRefs(value, swap));
+  return copy;
+}
+
+function refsIn(object: PDFObject): PDFRef[] {
+  if (object instanceof PDFRef) return [object];
+  return (object instanceof PDFDict ? object.values() : itemsOf(object)).flatMap(refsIn);
+}
+
+function staysBehind(dict: PDFDict): boolean {
+  // Table 323: an element of the structure tree need not give its type.
+  const isElement = entry(dict, "S") && entry(dict, "P") instanceof PDFRef && entry(dict, "K");
+  // 12.8.1: a signature is of the old file's bytes, and would only be reported as broken.
+  return (
+    Boolean(isElement || entry(dict, "ByteRange")) ||
+    ROOTED.some((type) => type === entry(dict, "Type"))
+  );
+}
+
+/** Gives a function that lists all the parts that an object leads to. */
+export function createGatherer(pdf: Reader, swaps: Swaps) {
+  const known = new Map<PDFRef, Part | null>();
+  const prune = createPruner(pdf);
+
+  async function prepare(ref: PDFRef): Promise<Part | null> {
+    const value = swaps.has(ref) ? swaps.get(ref) : await pdf.resolve(ref);
+    if (!value) return null;
+    if (!(value instanceof PDFDict || value instanceof StoredStream)) {
+      return { ref, object: value, bytes: value.sizeInBytes() };
+    }
+    const [dict, stream] = value instanceof StoredStream ? [value.dict, value] : [value];
+    if (staysBehind(dict)) return null;
+
+    const changes: Entries = { ...UNSEEN };
+    if (entry(dict, "Resources")) {
+      changes.Resources = await prune(dict, stream ? [stream] : await drawingsOf(pdf, dict));
+    }
+    const kids = await pdf.get(dict, "Kids");
+    if (kids) changes.Kids = itemsOf(kids).filter((kid) => swaps.get(kid) !== null);
+    const length = stream ? numberOf(await pdf.get(dict, "Length")) || 0 : 0;
+    const object = changed(dict, stream ? { ...changes, Length: length } : changes);
+    return { ref, object, stream, bytes: object.sizeInBytes() + length };
+  }
+
+  return async (start: PDFObject): Promise<Part[]> => {
+    const parts = [];
+    const refs = new Set(refsIn(start));
+    for (const ref of refs) {
+      await pdf.pace();
+      if (!known.has(ref)) known.set(ref, await prepare(ref));
+      const part = known.get(ref);
+      if (!part) continue;
+      parts.push(part);
+      for (const further of refsIn(part.object)) refs.add(further);
+    }
+    return parts;
+  };
+}
+
+/** `pages` holds the pages' new numbers. Gives a function that points a dictionary at the copies. */
+export async function copyParts(
+  pdf: Reader,
+  writer: Writer,
+  parts: Set<Part>,
+  pages: Map<PDFRef, PDFRef>,
+) {
+  const numbers = new Map(pages);
+  for (const { ref } of parts) numbers.set(ref, writer.reserve());
+  const renumber = <Given extends PDFObject>(object: Given) =>
+    mapRefs(object, (ref) => numbers.get(ref) ?? PDFNull) as Given;
+
+  for (const { ref, object, stream } of parts) {
+    await pdf.pace();
+    const [copy, number] = [renumber(object), numbers.get(ref)];
+    const dict = dictOf(copy);
+    await (stream && dict
+      ? writer.putStream(dict, await pdf.raw(stream), number)
+      : writer.put(copy, number));
+  }
+  return renumber;
+}

@@ -1,0 +1,28 @@
+// Takes plain values out of pdf-lib's objects. Nothing here follows a reference.
+import { PDFArray, PDFDict, PDFName, PDFNumber, type PDFObject } from "pdf-lib";
+
+import { type Stored, StoredStream } from "./source";
+
+/** A dictionary itself, or a stream's. */
+export function dictOf(value?: Stored): PDFDict | undefined {
+  if (value instanceof StoredStream) return value.dict;
+  return value instanceof PDFDict ? value : undefined;
+}
+
+export function entry(holder: Stored | undefined, key: string): PDFObject | undefined {
+  return dictOf(holder)?.get(PDFName.of(key));
+}
+
+export function pick<Key extends string>(holder: Stored | undefined, keys: readonly Key[]) {
+  const found = keys.map((key) => [key, entry(holder, key)]).filter(([, value]) => value);
+  return Object.fromEntries(found) as Partial<Record<Key, PDFObject>>;
+}
+
+/** NaN for anything but a number. */
+export function numberOf(value?: Stored): number {
+  return value instanceof PDFNumber ? value.asNumber() : NaN;
+}
+
+export function itemsOf(value?: Stored): PDFObject[] {
+  return value instanceof PDFArray ? value.asArray() : [];
+}
