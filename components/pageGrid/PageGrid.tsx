@@ -2,7 +2,7 @@
 import { selectionAsync } from "expo-haptics";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { type NativeScrollEvent, StyleSheet } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 
@@ -11,12 +11,15 @@ import { useTheme } from "@/hooks/useTheme";
 
 import type { MenuItem } from "../overlay";
 import { Text } from "../Text";
-import { PageTile, type Tile } from "./PageTile";
+import { BlankTile, PageTile, type Tile } from "./PageTile";
 
 const GAP = 12;
 
 /** A phone has two columns, and a tablet as many as fit at this width. */
 const TILE_WIDTH = 190;
+
+/** Only rows this near the middle of the screen are drawn, as a document may have 500 pages. */
+const NEAR_ROWS = 8;
 
 /** Longer than a slow tap, in milliseconds. */
 const HOLD = 250;
@@ -32,6 +35,10 @@ export function PageGrid({ hint, tiles, onOrder }: Props) {
   const { duration, reduceMotion } = useTheme();
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const [width, setWidth] = useState(0);
+  const columns = Math.max(2, Math.floor(width / TILE_WIDTH));
+  const rows = Math.ceil(tiles.length / columns);
+  const [middleRow, setMiddleRow] = useState(0);
+  const isNear = (at: number) => Math.abs(at / columns - Math.min(middleRow, rows)) < NEAR_ROWS;
   // A pointer that lifts after a drag also taps the page under it.
   const dragging = useRef(false);
 
@@ -50,10 +57,17 @@ export function PageGrid({ hint, tiles, onOrder }: Props) {
       }));
   }
 
+  function follow({ contentOffset, layoutMeasurement, contentSize }: NativeScrollEvent) {
+    const row = (rows * (contentOffset.y + layoutMeasurement.height / 2)) / contentSize.height;
+    const stride = NEAR_ROWS / 2;
+    setMiddleRow(stride * Math.round(row / stride));
+  }
+
   return (
     <Animated.ScrollView
       ref={scroller}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onScroll={({ nativeEvent }) => follow(nativeEvent)}
       contentContainerStyle={styles.content}
     >
       <Text size={13} soft centred>
@@ -62,14 +76,18 @@ export function PageGrid({ hint, tiles, onOrder }: Props) {
       <Sortable.Grid
         data={tiles}
         keyExtractor={(tile) => tile.id}
-        renderItem={({ item }) => (
-          <PageTile
-            {...item}
-            menu={[...item.menu, ...movesOf(item.id)]}
-            onPress={() => dragging.current || item.onPress()}
-          />
-        )}
-        columns={Math.max(2, Math.floor(width / TILE_WIDTH))}
+        renderItem={({ item, index }) =>
+          isNear(index) ? (
+            <PageTile
+              {...item}
+              menu={[...item.menu, ...movesOf(item.id)]}
+              onPress={() => dragging.current || item.onPress()}
+            />
+          ) : (
+            <BlankTile />
+          )
+        }
+        columns={columns}
         columnGap={GAP}
         rowGap={GAP}
         scrollableRef={scroller}

@@ -2,7 +2,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { FIXED, SPACE } from "@/constants/theme";
+import { FIXED, SPACE, TARGET } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
 import { Card } from "../Card";
@@ -85,6 +85,16 @@ export function PageTile({ label, picture, selected, flag, menu, ...on }: Tile) 
   );
 }
 
+/** Holds a tile's place while it is far off the screen. */
+export function BlankTile() {
+  return (
+    <Card>
+      <View style={styles.top} />
+      <View style={styles.buttons} />
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   top: { aspectRatio: 0.8, overflow: "hidden", borderTopLeftRadius: 14, borderTopRightRadius: 14 },
   picture: { flex: 1, padding: SPACE.sm },
@@ -107,6 +117,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.sm,
   },
   flagText: { flexShrink: 1 },
-  buttons: { flexDirection: "row", justifyContent: "space-around" },
+  buttons: { height: TARGET, flexDirection: "row", justifyContent: "space-around" },
   ring: { borderWidth: 3, borderRadius: 14, pointerEvents: "none" },
 });

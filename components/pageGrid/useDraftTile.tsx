@@ -1,5 +1,4 @@
 // How a draft page shows in the strip and the grid, and what can be done about it.
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
@@ -10,32 +9,18 @@ import { draftStore, retryPages } from "@/services/draft";
 import { say } from "@/services/language";
 import type { DraftPage } from "@/types/draft";
 
-import type { MenuItem } from "../overlay";
 import { StoredImage } from "../StoredImage";
 import type { Tile } from "./PageTile";
+import { usePageActions } from "./usePageActions";
 
 export function useDraftTile(): (page: DraftPage) => Pick<Tile, "picture" | "flag" | "menu"> {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const actionsFor = usePageActions();
   const ctx = useApp();
   const problems = useStore(draftStore(ctx), (draft) => draft.problems);
 
   return ({ id, slot, documentId, kind, recipe, chosen, blurred, steps, drawing }) => {
-    const edit: MenuItem = {
-      label: t("pages.edit"),
-      icon: "auto-fix",
-      onPress: () => navigate("SmartEdit", { pageId: id }),
-    };
-    const crop: MenuItem = {
-      label: t("pages.crop"),
-      icon: "crop",
-      onPress: () => navigate("Crop", { pageId: id }),
-    };
-    const retake: MenuItem = {
-      label: t("pages.retake"),
-      icon: "camera-retake-outline",
-      onPress: () => navigate("Retake", { pageId: slot, documentId: documentId ?? undefined }),
-    };
+    const { edit, crop, retake } = actionsFor({ slot, documentId }, async () => id);
     const problem = problems[id];
 
     function flagOf(): Tile["flag"] {

@@ -1,1 +1,3 @@
-export const pagesScreens = {};
+import { ManagePagesScreen } from "./screens/ManagePagesScreen";
+
+export const pagesScreens = { ManagePages: ManagePagesScreen };

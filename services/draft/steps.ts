@@ -7,10 +7,10 @@ import type { DraftPage, Step } from "@/types/draft";
 import type { Context } from "../context";
 import type { Queries } from "../database";
 import { encodeScan, renderPage } from "../imaging";
+import { findUprightTurn } from "../ocr";
 import { writeThenCommit } from "../storage";
 import { normalisePhoto } from "./photo";
 import { folderOfPage, revisePage } from "./store";
-import { findUprightTurn } from "./upright";
 
 export const STEPS: Step[] = ["normalise", "crop", "draw", "turn", "encode"];
 
@@ -83,7 +83,7 @@ function draw(ctx: Context, page: DraftPage) {
 
 async function turn(ctx: Context, page: DraftPage) {
   const wanted = !page.chosen.includes("rotation") && page.drawing;
-  const degrees = wanted ? await findUprightTurn(ctx, wanted) : 0;
+  const degrees = wanted ? await findUprightTurn(ctx, wanted.path, { priority: "screen" }) : 0;
   await ctx.db.transaction((tx) =>
     finish(tx, page, "drawing", ({ recipe, chosen, steps }) =>
       degrees === 0 || chosen.includes("rotation")

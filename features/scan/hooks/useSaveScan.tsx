@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { present, withProgress } from "@/components/overlay";
 import { useApp } from "@/hooks/useApp";
+import { useOneAtATime } from "@/hooks/useOneAtATime";
 import { type SaveChoices, saveDraft } from "@/services/draft";
 import type { Document } from "@/types/library";
 
@@ -13,16 +14,14 @@ export function useSaveScan(onSaved: (documents: Document[]) => void): () => voi
   const { t } = useTranslation();
   const ctx = useApp();
   const earlier = useRef<Partial<SaveChoices>>({});
-  const open = useRef(false);
+  const alone = useOneAtATime();
 
   const save = (choices: SaveChoices) =>
     withProgress(ctx, { title: t("scan.saving"), countsPages: true }, (job) =>
       saveDraft(ctx, choices, job),
     );
 
-  return async () => {
-    if (open.current) return;
-    open.current = true;
+  async function ask() {
     const documents = await present<Document[]>((close) => (
       <SaveDialog
         earlier={earlier.current}
@@ -33,7 +32,8 @@ export function useSaveScan(onSaved: (documents: Document[]) => void): () => voi
         }}
       />
     ));
-    open.current = false;
     if (documents) onSaved(documents);
-  };
+  }
+
+  return () => alone(ask);
 }

@@ -1,15 +1,14 @@
 // Auto-rotate: reads the inkiest patch of a page at each quarter turn, and keeps the best.
 import { LANGUAGES } from "@/constants/languages";
 import { ROTATIONS } from "@/core/geometry/turns";
-import type { Drawing } from "@/types/draft";
+import type { Turn } from "@/core/jobs";
+import { lineScore } from "@/core/text/plausible";
 import type { Rotation } from "@/types/geometry";
-import type { RecognisedBlock, Script } from "@/types/recogniser";
+import type { RecognisedLine } from "@/types/recogniser";
 
 import type { Context } from "../context";
-import { lineScore, recognise } from "../ocr";
 import { withScratch } from "../storage";
-
-const SCRIPTS: Script[] = ["devanagari", "latin"];
+import { recogniseLines } from "./recognise";
 
 /** Ordinary print is still 20 pixels high in half a page at this size. */
 const PATCH = { maxSide: 800, quality: 0.85 };
@@ -27,9 +26,9 @@ const DOUBT_LETTERS = 10;
 const LEVEL = 30;
 
 /** The mean confidence of the letters. */
-function legibility(blocks: RecognisedBlock[]): number {
+function legibility(lines: RecognisedLine[]): number {
   let [sum, letters] = [0, DOUBT_LETTERS];
-  for (const line of blocks.flatMap((block) => block.lines)) {
+  for (const line of lines) {
     const { length } = line.words.map((word) => word.text).join("");
     letters += length;
     if (Math.abs(line.angle ?? 0) <= LEVEL) sum += length * lineScore(line);
@@ -38,23 +37,17 @@ function legibility(blocks: RecognisedBlock[]): number {
 }
 
 /** The turn that rights a drawn page. It is 0 when nothing reads as text, or reading fails. */
-export async function findUprightTurn(ctx: Context, { path }: Drawing): Promise<Rotation> {
-  const crop = await ctx.engine
-    .call("findInk", { path }, { priority: "screen" })
-    .catch(() => undefined);
+export async function findUprightTurn(ctx: Context, path: string, when: Turn): Promise<Rotation> {
+  const crop = await ctx.engine.call("findInk", { path }, when).catch(() => undefined);
   if (crop === null) return 0;
   return withScratch(ctx, async (folder) => {
     let best = { turn: 0 as Rotation, score: LEGIBLE };
     for (const turn of ROTATIONS) {
       const patch = `${folder}/${turn}.jpg`;
       await ctx.device.images.redraw(path, patch, { ...PATCH, crop, turn });
-      for (const script of SCRIPTS) {
-        const score = legibility(
-          await recognise(ctx, patch, script, LANGUAGES, { priority: "screen" }),
-        );
-        if (score >= SURE) return turn;
-        if (score > best.score) best = { turn, score };
-      }
+      const score = legibility(await recogniseLines(ctx, patch, LANGUAGES, when));
+      if (score >= SURE) return turn;
+      if (score > best.score) best = { turn, score };
     }
     return best.turn;
   }).catch(() => 0);
