@@ -1,9 +1,10 @@
 // A page's readings as one folded string for the index, and the way back from a match in that
 // string to the words on the page.
+import type { Rect } from "@/types/geometry";
 import type { Hit, Line, Word } from "@/types/text";
 
 import { fold } from "./fold";
-import { atSamePlace, boxOf, spell, splitWhere } from "./lines";
+import { atSamePlace, boxOf, spell, splitWhere, wordsOf } from "./lines";
 
 /** An excerpt starts close before its match, so that a narrow row still shows it. */
 const CONTEXT = { before: 3, after: 12 };
@@ -22,15 +23,13 @@ function brokenWords(readings: Line[][]): number[] {
   );
 }
 
-const allWords = (readings: Line[][]) => readings.flat().flatMap((line) => line.words);
-
 /**
  * Each reading on a line of its own, then each broken word, made whole, on one more. One space or
  * line break follows every word, so counting them gives a word's number. No word may fold to "".
  */
 export function indexText(readings: Line[][]): string {
-  const words = allWords(readings);
-  const folded = (lines: Line[]) => allWords([lines]).map(({ text }) => fold(text));
+  const words = wordsOf(readings.flat());
+  const folded = (lines: Line[]) => wordsOf(lines).map(({ text }) => fold(text));
   const mended = (at: number) => fold(words[at].text.slice(0, -1) + words[at + 1].text);
   return [
     ...readings.map((lines) => folded(lines).join(" ")),
@@ -71,21 +70,25 @@ export function* findHits(
   const laid = readings.map((lines) => {
     const rows = lines.flatMap(({ words }, row) => words.map(() => row));
     count += rows.length;
-    return { words: allWords([lines]), rows, start: count - rows.length, end: count };
+    return { words: wordsOf(lines), rows, start: count - rows.length, marked: [] as Rect[] };
   });
-  const taken: Hit["rects"] = [];
+  const broken = brokenWords(readings);
+  const usedWords = new Set<number>();
 
-  for (let [first, last] of matchedWords(text, pattern)) {
-    if (first >= count) {
-      first = brokenWords(readings)[first - count];
-      last = first + 1;
-    }
-    const { words, rows, start } = laid.filter(({ end }) => first < end)[0];
+  for (const match of matchedWords(text, pattern)) {
+    const mended = broken[match[0] - count];
+    const [first, last] = match[0] < count ? match : [mended, mended + 1];
+    if (usedWords.has(first) || usedWords.has(last)) continue;
+    usedWords.add(first).add(last);
+
+    const [reading] = laid.filter(({ start, words }) => first < start + words.length);
+    const { words, rows, start } = reading;
     const [from, to] = [first - start, last - start + 1];
     const matched = words.slice(from, to).map((word, at) => ({ ...word, row: rows[from + at] }));
     const rects = splitWhere(matched, (a, b) => a.row !== b.row).map(boxOf);
-    if (rects.some((rect) => taken.some((other) => atSamePlace(rect, other)))) continue;
-    taken.push(...rects);
+    const isHere = (box: Rect) => rects.some((rect) => atSamePlace(rect, box));
+    if (laid.some((other) => other !== reading && other.marked.some(isHere))) continue;
+    reading.marked.push(...rects);
     yield { rects, excerpt: excerptOf(words, from, to) };
   }
 }

@@ -66,6 +66,8 @@ export async function settleStates(db: Queries): Promise<void> {
   await db.run(
     `UPDATE documents SET ocrState = CASE
        WHEN EXISTS (SELECT 1 FROM unreadPages WHERE documentId = documents.id) THEN 'failed'
+       WHEN EXISTS (SELECT 1 FROM pages JOIN readingQueue ON pageId = pages.id
+         WHERE documentId = documents.id) THEN 'failed'
        WHEN EXISTS (SELECT 1 FROM pages JOIN pageTexts ON pageId = pages.id
          WHERE documentId = documents.id AND recognised) THEN 'done'
        ELSE 'none' END

@@ -8,7 +8,7 @@ import type { Queries } from "../database";
 import { canSearch, withAlike } from "./lookup";
 import { namesOf } from "./names";
 import { hitsOnPage } from "./pageHits";
-import { bestPages, type Evidence, gatherEvidence, scoreOf } from "./rank";
+import { bestPages, rank, type Ranking } from "./rank";
 import { documents } from "../library/tables";
 
 interface Found {
@@ -23,8 +23,8 @@ interface Found {
 const USUAL_LIMIT = 100;
 
 /** The first of each document's best pages. */
-async function placesOf(db: Queries, evidence: Evidence, ids: string[], query: string) {
-  const best = new Map(ids.map((id) => [id, bestPages(evidence, id)]));
+async function placesOf(db: Queries, ranking: Ranking, ids: string[], query: string) {
+  const best = new Map(ids.map((id) => [id, bestPages(ranking, id)]));
   const rows = await db.all<{ documentId: string; pageId: string; page: number }>(
     `SELECT pages.documentId, pageId, min("index") AS page
      FROM indexedPages CROSS JOIN pages ON id = pageId
@@ -49,23 +49,16 @@ export async function searchLibrary(
   const unread = (await db.all("SELECT 1 FROM readingQueue WHERE NOT stopped LIMIT 1")).length > 0;
   if (!canSearch(query)) return { hits: [], total: 0, unread };
 
-  const evidence = await gatherEvidence(db, termsOf(query), signal);
-  const scored = [];
-  for (const { id, name } of await namesOf(ctx)()) {
-    const score = scoreOf(evidence, id, name);
-    if (score !== null) scored.push({ id, score, age: scored.length });
-  }
-  scored.sort((a, b) => b.score - a.score || a.age - b.age);
-
-  const ids = scored.slice(0, limit).map(({ id }) => id);
-  const places = await placesOf(db, evidence, ids, query);
+  const ranking = await rank(db, await namesOf(ctx)(), termsOf(query), signal);
+  const ids = ranking.ids.slice(0, limit);
+  const places = await placesOf(db, ranking, ids, query);
   const best = await documents.select(
     db,
     "JOIN json_each(?) AS ranked ON ranked.value = documents.id ORDER BY ranked.key",
     [JSON.stringify(ids)],
   );
   const hits = best.map((document) => ({ document, place: places.get(document.id) ?? null }));
-  return { hits, total: scored.length, unread };
+  return { hits, total: ranking.ids.length, unread };
 }
 
 /** The words around the first hit at a place. It is apart, so that only rows on screen pay. */

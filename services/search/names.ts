@@ -16,6 +16,11 @@ export interface FoldedName {
   words: { word: string; key: string }[];
 }
 
+export interface Named {
+  id: string;
+  name: FoldedName;
+}
+
 function foldName(name: string): FoldedName {
   const text = termsOf(name).join(" ");
   return { text, words: devanagariWords(text).map((word) => ({ word, key: keyOfWord(word) })) };
@@ -24,7 +29,7 @@ function foldName(name: string): FoldedName {
 /** Gives a function that lists every document with its name, the newest first. */
 export const namesOf = perApp(({ db }) => {
   let known = new Map<string, FoldedName>();
-  let listed: { id: string; name: FoldedName }[] | null = null;
+  let listed: Named[] | null = null;
   let changes = 0;
   db.onChange((tables) => {
     if (!tables.has("documents")) return;

@@ -9,7 +9,14 @@ export {
   plainPage,
   writeTextFile,
 } from "./plain";
-export { countUnread, hiddenLines, readPageText, shownLines, writePageText } from "./records";
+export {
+  countUnread,
+  hiddenLines,
+  pagesWithHiddenText,
+  readPageText,
+  shownLines,
+  writePageText,
+} from "./records";
 export { pageTextSchema } from "./schema";
 
 /** The tables to watch, for a screen that shows a page's text. */

@@ -112,6 +112,16 @@ export async function shownLines(db: Queries, pageId: string): Promise<Line[]> {
   return bestReading((await readPageText(db, pageId)) ?? NO_TEXT);
 }
 
+/** The ids of the only pages that can have `hiddenLines`, found with no text unpacked. */
+export async function pagesWithHiddenText(db: Queries, documentId: string): Promise<Set<string>> {
+  const rows = await db.all<{ id: string }>(
+    `SELECT id FROM pages JOIN pageTexts ON pageId = id
+     WHERE documentId = ? AND (recognised OR correctedText IS NOT NULL)`,
+    [documentId],
+  );
+  return new Set(rows.map(({ id }) => id));
+}
+
 /** What a shared copy adds to the page as invisible text. */
 export async function hiddenLines(db: Queries, pageId: string): Promise<Line[]> {
   return missingFromFile((await readPageText(db, pageId)) ?? NO_TEXT);

@@ -1,0 +1,25 @@
+// A picture as grey pixels, which Tesseract takes with nothing to decode.
+
+export interface Grey {
+  pixels: Uint8Array<ArrayBuffer>;
+  width: number;
+  height: number;
+}
+
+export async function toGrey(file: Blob): Promise<Grey> {
+  const bitmap = await createImageBitmap(file);
+  const { width, height } = bitmap;
+  const canvas = new OffscreenCanvas(width, height).getContext("2d", { willReadFrequently: true })!;
+  canvas.drawImage(bitmap, 0, 0);
+  bitmap.close();
+  const { data } = canvas.getImageData(0, 0, width, height);
+  const pixels = new Uint8Array(width * height);
+  for (let at = 0; at < pixels.length; at++)
+    pixels[at] = (77 * data[4 * at] + 150 * data[4 * at + 1] + 29 * data[4 * at + 2]) >> 8;
+  return { pixels, width, height };
+}
+
+/** Some of its rows, as a PGM file. */
+export function rowsOf({ pixels, width }: Grey, from: number, to: number): Blob {
+  return new Blob([`P5 ${width} ${to - from} 255\n`, pixels.subarray(from * width, to * width)]);
+}
