@@ -18,6 +18,8 @@ export interface Line {
 export interface PageText {
   index: number;
   lines: Line[];
+  /** How much of the page its pictures cover, from 0 to 1. */
+  pictureShare: number;
 }
 
 /** A paragraph of recognised text, in points. */

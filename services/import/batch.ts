@@ -1,4 +1,5 @@
 // Several files at once, from the picker or from another app.
+import { MIME } from "@/constants/files";
 import { Cancelled, explain } from "@/core/jobs";
 import type { OutsideFile } from "@/types/files";
 import type { Job } from "@/types/jobs";
@@ -20,7 +21,7 @@ const PHOTO_ENDING = /\.(jpe?g|png|webp|hei[cf])$/i;
 export function sortReceived(received: OutsideFile[]) {
   const files = received.filter(({ uri }) => !LINK.test(uri));
   const isPhoto = ({ mimeType, name }: OutsideFile) =>
-    mimeType?.startsWith("image/") || PHOTO_ENDING.test(name);
+    mimeType?.startsWith("image/") || (mimeType !== MIME.pdf && PHOTO_ENDING.test(name));
   return { photos: files.filter(isPhoto), pdfs: files.filter((file) => !isPhoto(file)) };
 }
 

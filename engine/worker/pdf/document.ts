@@ -76,15 +76,3 @@ export function withPage<Result>(
 export function sizeOf({ lib, page }: PdfPage): Size {
   return { width: lib.FPDF_GetPageWidthF(page), height: lib.FPDF_GetPageHeightF(page) };
 }
-
-/** Where the PDF has a form, gives the page's fields an appearance if they lack one, then works. */
-export function withForm({ lib, document, page }: PdfPage, work?: (form: number) => void): void {
-  if (!lib.FPDF_GetFormType(document)) return;
-  const info = lib.PDFiumExt_OpenFormFillInfo();
-  const form = lib.PDFiumExt_InitFormFillEnvironment(document, info);
-  lib.FORM_OnAfterLoadPage(page, form);
-  work?.(form);
-  lib.FORM_OnBeforeClosePage(page, form);
-  lib.PDFiumExt_ExitFormFillEnvironment(form);
-  lib.PDFiumExt_CloseFormFillInfo(info);
-}

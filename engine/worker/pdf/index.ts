@@ -3,13 +3,15 @@ import { fromByteArray } from "base64-js";
 
 import { MIME } from "@/constants/files";
 import type { PageView, PdfCalls } from "@/types/calls/pdf";
+import type { PageText } from "@/types/text";
 
 import { encodeJpeg } from "../pixels";
 import type { Handlers, Task } from "../task";
-import { sizeOf, withPage } from "./document";
+import { type Pdf, sizeOf, withPage } from "./document";
 import { readGlyphs } from "./glyphs";
 import { inspect } from "./inspect";
 import { gatherLines } from "./lines";
+import { pictureShareOf } from "./objects";
 import { draw } from "./render";
 import { withPdf } from "./shelf";
 import { gatherPages, rewritePdf } from "./write";
@@ -21,16 +23,21 @@ function drawView(task: Task, view: PageView): Promise<ImageData> {
   return withPdf(task, view.path, (pdf) => withPage(pdf, view.index, (page) => draw(page, view)));
 }
 
+function readPage(pdf: Pdf, index: number): PageText {
+  return withPage(pdf, index, (page) => ({
+    index,
+    lines: gatherLines(readGlyphs(page), sizeOf(page)),
+    pictureShare: pictureShareOf(page),
+  }));
+}
+
 export const pdfHandlers: Handlers<PdfCalls> = {
   inspectPdf: ({ path }, task) => withPdf(task, path, inspect),
 
   async readTextLayer({ path, indexes }, task) {
     const pages = [];
     for (const index of indexes) {
-      const lines = await withPdf(task, path, (pdf) =>
-        withPage(pdf, index, (page) => gatherLines(readGlyphs(page), sizeOf(page))),
-      );
-      pages.push({ index, lines });
+      pages.push(await withPdf(task, path, (pdf) => readPage(pdf, index)));
       task.progress(pages.length, indexes.length);
     }
     return pages;

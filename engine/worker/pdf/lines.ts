@@ -18,6 +18,7 @@ const SURE_SPACE = 1;
 const UNMAPPED = /[\p{Cc}\p{Cs}\uFFFE\uFFFF]/gu;
 
 const MARK = /\p{M}/u;
+const FLOATING_MARK = /\p{Mn}/u;
 const CLUSTERING = /[\p{M}\p{Script=Devanagari}]/u;
 
 /** The piece's box, turned so that its text runs left to right. */
@@ -52,13 +53,14 @@ function continuesWord(word: Piece, last: Glyph, next: Glyph): boolean {
   return inCluster && gap < LEAST_SPACE;
 }
 
-/** Some writers draw a line's vowel signs after the whole line. Each goes back to its letter. */
+/** A sign above or below a letter may be listed after later letters. Each goes back to its own. */
 function seatMarks(glyphs: Glyph[]): Glyph[] {
   const seated: Glyph[] = [];
   for (const glyph of glyphs) {
     let at = seated.length;
-    if (glyph.space !== "none" && MARK.test(glyph.text)) {
+    if (FLOATING_MARK.test(glyph.text)) {
       while (at > 0 && liesAfter(seated[at - 1], glyph)) at--;
+      while (at < seated.length && MARK.test(seated[at].text)) at++;
     }
     const astray = at > 0 && at < seated.length;
     if (astray) seated.splice(at, 0, { ...glyph, space: "none" });
@@ -89,7 +91,9 @@ function rounded({ x, y, w, h }: Rect): Rect {
 
 /** Words that the crop box hides are left out. */
 export function gatherLines(glyphs: Glyph[], page: Size): Line[] {
-  const words = gatherWords(seatMarks(glyphs)).filter(({ box }) => overlapShare(box, wholeOf(page)) > 0);
+  const words = gatherWords(seatMarks(glyphs)).filter(
+    ({ box }) => overlapShare(box, wholeOf(page)) > 0,
+  );
   const lines: Line[] = [];
   words.forEach((word, at) => {
     if (at === 0 || gapBetween(words[at - 1], word) === null) {

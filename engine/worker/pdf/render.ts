@@ -2,7 +2,8 @@
 import { wholeOf } from "@/core/geometry/rects";
 import type { PageView } from "@/types/calls/pdf";
 
-import { type PdfPage, sizeOf, withForm } from "./document";
+import { type PdfPage, sizeOf } from "./document";
+import { withForm } from "./fields";
 
 /** FPDF_ANNOT, and FPDF_REVERSE_BYTE_ORDER for a canvas's order of colours. */
 const FLAGS = 0x01 | 0x10;

@@ -5,7 +5,8 @@ import { Refusal } from "@/core/jobs";
 import type { CallInput } from "@/types/engine";
 
 import type { Task } from "../task";
-import { openPdf, type Pdf, withForm, withPage } from "./document";
+import { openPdf, type Pdf, withPage } from "./document";
+import { flattenFields, withForm } from "./fields";
 import { startPdfium, withPlaced } from "./pdfium";
 
 const REMOVE_SECURITY = 3;
@@ -26,16 +27,18 @@ export async function rewritePdf({ path, to }: CallInput<"rewritePdf">, task: Ta
   save(openPdf(await startPdfium(task), await task.openRanges(path)), task, to);
 }
 
-function appendPages({ lib, document }: Pdf, source: Pdf, indexes: number[]): void {
-  // The form itself stays behind, so a field keeps its value only as an appearance.
-  if (lib.FPDF_GetFormType(source.document)) {
-    for (const index of indexes) withPage(source, index, withForm);
-  }
+function appendPages(gathered: Pdf, source: Pdf, indexes: number[]): void {
+  const { lib, document } = gathered;
+  const withFields = lib.FPDF_GetFormType(source.document) ? indexes : [];
+  for (const index of withFields) withPage(source, index, withForm);
+
   const end = lib.FPDF_GetPageCount(document);
   const copied = withPlaced(lib, indexes, (list) =>
     lib.FPDF_ImportPagesByIndex(document, source.document, list, indexes.length, end),
   );
   if (!copied) throw new Refusal("import.damaged");
+  // Only now, as flattening overlooks the boxes that a page inherits, and a copy has its own.
+  for (const at of withFields.keys()) withPage(gathered, end + at, flattenFields);
 }
 
 export async function gatherPages(

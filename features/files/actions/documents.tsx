@@ -4,6 +4,7 @@ import { duplicateDocument, type Entry } from "@/services/catalogue";
 import type { Context } from "@/services/context";
 import { i18n } from "@/services/language";
 import { deleteDocuments, getDocument } from "@/services/library";
+import { mergeDocuments } from "@/services/pages";
 
 import { RenameDialog } from "../components/RenameDialog";
 import type { Reach } from "../hooks/useReach";
@@ -24,6 +25,15 @@ export async function duplicate(reach: Reach, id: string): Promise<void> {
   const title = i18n.t("files.duplicating");
   const copy = await withProgress(ctx, { title }, (job) => duplicateDocument(ctx, id, job));
   if (copy) toast(i18n.t("files.duplicated"), offerToOpen(reach, copy.id));
+}
+
+export async function merge(reach: Reach, ids: string[]): Promise<void> {
+  const { ctx } = reach;
+  const title = i18n.t("files.merging");
+  const merged = await withProgress(ctx, { title }, (job) => mergeDocuments(ctx, ids, job));
+  if (!merged) return;
+  endSelection(ctx);
+  toast(i18n.t("files.merged"), offerToOpen(reach, merged.id));
 }
 
 export async function remove(ctx: Context, ids: string[]): Promise<void> {

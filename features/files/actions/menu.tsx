@@ -1,4 +1,5 @@
 // A document's menu, and the details sheet that repeats its main actions.
+import { exportDocument, shareDocuments } from "@/components/export";
 import { type MenuItem, present, showMenu } from "@/components/overlay";
 import type { Entry } from "@/services/catalogue";
 import type { Context } from "@/services/context";
@@ -6,7 +7,7 @@ import { say } from "@/services/language";
 import { getDocument, updateDocument } from "@/services/library";
 import type { MessageKey } from "@/types/messages";
 
-import { duplicate, remove, rename } from "./documents";
+import { duplicate, merge, remove, rename } from "./documents";
 import { move } from "./folders";
 import { DetailsSheet } from "../components/DetailsSheet";
 import type { Reach } from "../hooks/useReach";
@@ -27,7 +28,11 @@ async function showDetails(ctx: Context, id: string, actions: MenuItem[]): Promi
 export function showDocumentMenu(reach: Reach, document: Entry): Promise<void> {
   const { ctx, navigation } = reach;
   const { id, favourite } = document;
-  const main = [item("files.rename", "pencil-outline", () => rename(document))];
+  const main = [
+    item("common.share", "share-variant-outline", () => shareDocuments(ctx, [id])),
+    item("files.export", "tray-arrow-down", () => exportDocument(ctx, id)),
+    item("files.rename", "pencil-outline", () => rename(document)),
+  ];
   const last = item("common.delete", "trash-can-outline", () => remove(ctx, [id]));
   const star = () => updateDocument(ctx.db, id, { favourite: !favourite });
 
@@ -52,6 +57,8 @@ export function selectionActions(reach: Reach, ids: string[]) {
   const { ctx } = reach;
   return [
     item("files.move", "folder-move-outline", () => move(ctx, ids)),
+    { ...item("files.merge", "call-merge", () => merge(reach, ids)), disabled: ids.length < 2 },
+    item("common.share", "share-variant-outline", () => shareDocuments(ctx, ids)),
     item("common.delete", "trash-can-outline", () => remove(ctx, ids)),
   ];
 }

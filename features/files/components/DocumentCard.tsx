@@ -8,7 +8,7 @@ import { PlaceExcerpt } from "@/components/Excerpt";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
-import { FIXED, SPACE, TARGET } from "@/constants/theme";
+import { SPACE, TARGET } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -72,15 +72,15 @@ export function DocumentCard({ document, place, tiled }: Item & { tiled: boolean
           selecting && styles.inert,
         ]}
       >
-        {tiled && !selecting && <View style={styles.disc} />}
         {selecting ? (
           <Tick place={tick} />
         ) : (
           <IconButton
             icon="dots-vertical"
             label={t("files.menuOf", { name })}
-            color={tiled ? FIXED.white : colors.softText}
+            color={colors.softText}
             onPress={showMenu}
+            style={tiled && styles.tileDots}
           />
         )}
       </View>
@@ -92,21 +92,9 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, margin: SPACE.xs, borderWidth: 2 },
   body: { flexGrow: 1 },
   excerpt: { margin: SPACE.sm, marginTop: 0, padding: SPACE.sm, borderRadius: 8 },
-  corner: {
-    position: "absolute",
-    width: TARGET,
-    height: TARGET,
-    alignItems: "center",
-    justifyContent: "center",
-  },
-  rowCorner: { top: 14, right: 0 },
-  tileCorner: { top: -2, right: -2 },
+  corner: { position: "absolute", right: 0, alignItems: "center", justifyContent: "center" },
+  rowCorner: { top: 14, width: TARGET, height: TARGET },
+  tileCorner: { bottom: 0, minWidth: 28, minHeight: 28 },
+  tileDots: { alignItems: "flex-end", justifyContent: "flex-end", paddingBottom: SPACE.xs },
   inert: { pointerEvents: "none" },
-  disc: {
-    position: "absolute",
-    width: 28,
-    height: 28,
-    borderRadius: 14,
-    backgroundColor: FIXED.scrim,
-  },
 });

@@ -1,6 +1,7 @@
-// Offers to go on with a scan that was left unsaved, or cut short by a crash.
+// Offers to go on with pages that were scanned, for a new document or a saved one, and left unsaved.
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 
 import { ButtonRow } from "@/components/ButtonRow";
 import { Card } from "@/components/Card";
@@ -10,7 +11,7 @@ import { Text } from "@/components/Text";
 import { GUTTER, SPACE } from "@/constants/theme";
 import { useDraftPages } from "@/hooks/useDraft";
 import { useTheme } from "@/hooks/useTheme";
-import { discardDraft } from "@/services/draft";
+import { discardDraft, draftStore } from "@/services/draft";
 
 import { useReach } from "../hooks/useReach";
 
@@ -18,8 +19,14 @@ export function DraftCard() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { ctx, navigation } = useReach();
-  const count = useDraftPages().length;
+  const documentId = useStore(draftStore(ctx), ({ pages }) => pages[0]?.documentId ?? null);
+  const count = useDraftPages(documentId).length;
   if (count === 0) return null;
+
+  function goOn() {
+    if (documentId) navigation.navigate("ManagePages", { documentId });
+    else navigation.navigate("Review");
+  }
 
   async function discard() {
     const agreed = await confirm({
@@ -28,7 +35,7 @@ export function DraftCard() {
       action: t("common.discard"),
       danger: true,
     });
-    if (agreed) await discardDraft(ctx);
+    if (agreed) await discardDraft(ctx, documentId);
   }
 
   return (
@@ -47,7 +54,7 @@ export function DraftCard() {
       <ButtonRow
         buttons={[
           { label: t("common.discard"), onPress: () => attempt(discard) },
-          { label: t("files.draft.continue"), onPress: () => navigation.navigate("Review") },
+          { label: t("files.draft.continue"), onPress: goOn },
         ]}
       />
     </Card>

@@ -1,6 +1,7 @@
 // Asks for a name. It stays open, with the reason under the field, until the name is saved.
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, type TextInput } from "react-native";
 
 import { Chip, ChipGroup } from "@/components/Chip";
 import { Dialog } from "@/components/overlay";
@@ -8,6 +9,7 @@ import { Text } from "@/components/Text";
 import { TextField } from "@/components/TextField";
 import { explain } from "@/core/jobs";
 import { nameProblem } from "@/core/names";
+import { useTheme } from "@/hooks/useTheme";
 import { say } from "@/services/language";
 import type { Message } from "@/types/messages";
 
@@ -26,6 +28,14 @@ export function NameDialog({ title, name, suggestion, onSave, onClose }: Props) 
   const [failure, setFailure] = useState<Message | null>(null);
   const [saving, setSaving] = useState(false);
   const problem = nameProblem(typed) ?? failure;
+  const { duration } = useTheme();
+  const field = useRef<TextInput>(null);
+
+  // A field that is still fading in does not take the focus.
+  useEffect(() => {
+    const timer = setTimeout(() => field.current?.focus(), duration);
+    return () => clearTimeout(timer);
+  }, [duration]);
 
   function type(text: string) {
     setTyped(text);
@@ -49,7 +59,7 @@ export function NameDialog({ title, name, suggestion, onSave, onClose }: Props) 
       ]}
     >
       <TextField
-        autoFocus
+        ref={field}
         selectTextOnFocus
         autoCorrect={false}
         returnKeyType="done"
@@ -61,7 +71,7 @@ export function NameDialog({ title, name, suggestion, onSave, onClose }: Props) 
       />
       {suggestion !== undefined && (
         <ChipGroup label={t("files.fromHeading")}>
-          <Text size={13} weight="semibold" soft aria-hidden style={{ width: "100%" }}>
+          <Text size={13} weight="semibold" soft aria-hidden style={styles.caption}>
             {t("files.fromHeading")}
           </Text>
           <Chip
@@ -75,3 +85,5 @@ export function NameDialog({ title, name, suggestion, onSave, onClose }: Props) 
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({ caption: { width: "100%" } });

@@ -9,6 +9,7 @@ import { attempt } from "@/components/overlay";
 import { Text } from "@/components/Text";
 import { GUTTER, SHADOWS, SPACE } from "@/constants/theme";
 import { useSetting } from "@/hooks/useSetting";
+import { useTheme } from "@/hooks/useTheme";
 import { listDocuments } from "@/services/catalogue";
 
 import { ActionTiles } from "./ActionTiles";
@@ -19,6 +20,7 @@ import { browse, endSelection, useBrowsing } from "../store/browsing";
 
 export function SelectionBar({ view }: { view: Listed }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const reach = useReach();
   const { ctx } = reach;
   const sortBy = useSetting("sortBy");
@@ -34,7 +36,7 @@ export function SelectionBar({ view }: { view: Listed }) {
   }
 
   return (
-    <Card style={styles.bar}>
+    <Card style={[styles.bar, { borderColor: colors.outline }]}>
       <View style={styles.top}>
         <IconButton
           icon="close"
@@ -61,6 +63,7 @@ const styles = StyleSheet.create({
     padding: SPACE.sm,
     paddingTop: 0,
     borderRadius: 18,
+    borderWidth: 1,
     boxShadow: SHADOWS.large,
   },
   top: { flexDirection: "row", alignItems: "center" },

@@ -42,8 +42,8 @@ export function TileFace({ document, facts, badge }: Props) {
     <View style={styles.tile}>
       <Thumbnail path={document.thumbPath} style={styles.tilePage}>
         <View style={[styles.line, styles.tileMarks]}>
+          {document.favourite && <Star backed />}
           {badge && <Badge {...badge} />}
-          {document.favourite && <Star />}
         </View>
       </Thumbnail>
       <View style={styles.tileWords}>
@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 12,
     borderBottomWidth: 1,
   },
-  tileMarks: { margin: SPACE.xs },
+  tileMarks: { flexWrap: "wrap", rowGap: 2, margin: SPACE.xs },
   tileWords: { flexGrow: 1, justifyContent: "space-between", gap: 2, padding: 6 },
 });

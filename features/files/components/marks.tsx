@@ -20,8 +20,14 @@ export function Badge({ label, color, ground }: BadgeLook) {
   );
 }
 
-export function Star() {
-  return <Icon name="star" size={18} color={useTheme().colors.star} />;
+/** `backed` sets it on a disc, to stand out over a picture. */
+export function Star({ backed }: { backed?: boolean }) {
+  const { colors } = useTheme();
+  return (
+    <View style={backed && [styles.disc, { backgroundColor: colors.warningTint }]}>
+      <Icon name="star" size={backed ? 15 : 18} color={colors.star} />
+    </View>
+  );
 }
 
 /** `place` is the document's turn in the selection, from 1, or 0 when it is not ticked. */
@@ -44,6 +50,7 @@ export function Tick({ place }: { place: number }) {
 
 const styles = StyleSheet.create({
   badge: { flexShrink: 1, paddingVertical: 1, paddingHorizontal: 6, borderRadius: 6 },
+  disc: { padding: 2, borderRadius: 12 },
   tick: {
     width: 24,
     height: 24,
