@@ -22,6 +22,8 @@ let surface: SkSurface | null = null;
 /** Whatever holds a full bitmap waits its turn here, so that only one is alive at a time. */
 export const bitmapTurns = perApp(createTurns);
 
+export const sizeOf = (image: SkImage): Size => ({ width: image.width(), height: image.height() });
+
 /** The caller disposes of the image. */
 export async function loadImage({ files }: Context, path: string): Promise<SkImage> {
   const data = Skia.Data.fromBytes(await files.read(path));
@@ -29,6 +31,15 @@ export async function loadImage({ files }: Context, path: string): Promise<SkIma
   data.dispose();
   if (!image) throw new Refusal("errors.unreadablePicture");
   return image;
+}
+
+/** iOS drops GPU work from the background, and the surface would give the last page back. */
+export async function untilForeground({ device: { system } }: Context): Promise<void> {
+  while (!system.inForeground()) {
+    await new Promise<void>((resume) => {
+      const stop = system.onForegroundChange(() => resume(stop()));
+    });
+  }
 }
 
 /** Gives what `draw` drew as a bitmap in ordinary memory. The caller disposes of it. */

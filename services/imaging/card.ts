@@ -14,8 +14,14 @@ import type { Rect, Size } from "@/types/geometry";
 
 import type { Context } from "../context";
 import { withScratch } from "../storage";
-import { bitmapTurns, drawOffscreen, loadImage, storeImage } from "./bitmaps";
-import { sizeOf } from "./draw";
+import {
+  bitmapTurns,
+  drawOffscreen,
+  loadImage,
+  sizeOf,
+  storeImage,
+  untilForeground,
+} from "./bitmaps";
 
 const DPI = 400;
 const pixels = (millimetres: number) => Math.round((millimetres / 25.4) * DPI);
@@ -80,6 +86,7 @@ export function composeCard(
       width: Math.max(...printed.map(({ width }) => width)),
       height: printed.reduce((sum, { height }) => sum + GAP + height, -GAP),
     };
+    await untilForeground(ctx);
     await storeImage(
       ctx,
       drawOffscreen(size, (canvas) => drawSides(canvas, images, size)),

@@ -13,22 +13,20 @@ import {
 } from "@shopify/react-native-skia";
 
 import { THRESHOLD } from "@/constants/limits";
-import type { Size } from "@/types/geometry";
 import type { BrushStroke, Recipe } from "@/types/recipe";
 
+import { sizeOf } from "./bitmaps";
 import { effectOf } from "./filters";
 import type { PageLayout } from "./layout";
-import type { Light } from "./light";
+import type { Scene } from "./scene";
 
-export interface Scene {
-  /** The photo, or a smaller copy of it. */
-  photo: SkImage;
-  /** The size of the photo itself, in whose pixels a recipe is written. */
-  photoSize: Size;
-  light: Light;
-}
-
-export const sizeOf = (image: SkImage): Size => ({ width: image.width(), height: image.height() });
+/** Four places within a pixel, no two in one row or column. */
+const ROTATED_GRID = [
+  { x: -0.125, y: -0.375 },
+  { x: 0.375, y: -0.125 },
+  { x: 0.125, y: 0.375 },
+  { x: -0.375, y: 0.125 },
+];
 
 function sample(image: SkImage, matrix: number[], beyond: TileMode, mipmaps = MipmapMode.None) {
   return image.makeShaderOptions(beyond, beyond, FilterMode.Linear, mipmaps, Skia.Matrix(matrix));
@@ -39,9 +37,13 @@ function drawPhoto(
   scene: Scene,
   recipe: Recipe,
   layout: PageLayout,
-  mipmaps: MipmapMode,
+  shrunk: number,
 ) {
   const { photo, photoSize, light } = scene;
+  // A threshold on a smoothed photo would drop thin strokes, so there the result is smoothed.
+  const spread = shrunk > 1 && recipe.filter === "blackWhite";
+  const mipmaps = shrunk > 1 && !spread ? MipmapMode.Nearest : MipmapMode.None;
+
   const columns = [photoSize.width / photo.width(), photoSize.height / photo.height(), 1];
   const fromCopy = layout.fromPhoto.map((value, at) => value * columns[at % 3]);
   const shaders = [sample(photo, fromCopy, TileMode.Decal, mipmaps)];
@@ -50,9 +52,16 @@ function drawPhoto(
     const uniforms = [light.ink, recipe.threshold / THRESHOLD.max];
     shaders.push(effectOf(recipe.filter).makeShaderWithChildren(uniforms, [...shaders]));
   }
+
   const paint = Skia.Paint();
   paint.setShader(shaders[shaders.length - 1]);
-  canvas.drawPaint(paint);
+  (spread ? ROTATED_GRID : [{ x: 0, y: 0 }]).forEach(({ x, y }, drawn) => {
+    paint.setAlphaf(1 / (drawn + 1));
+    canvas.save();
+    canvas.translate(x * shrunk, y * shrunk);
+    canvas.drawPaint(paint);
+    canvas.restore();
+  });
   [paint, ...shaders].forEach((used) => used.dispose());
 }
 
@@ -69,24 +78,32 @@ function drawStroke(canvas: SkCanvas, { points, width, color }: BrushStroke) {
   [paint, path].forEach((used) => used.dispose());
 }
 
-/** Draws in the page's pixels. A page shown much smaller than its photo needs `mipmaps`. */
+function withinPage(canvas: SkCanvas, { size }: PageLayout, draw: () => void) {
+  canvas.save();
+  canvas.clipRect(Skia.XYWHRect(0, 0, size.width, size.height), ClipOp.Intersect, false);
+  draw();
+  canvas.restore();
+}
+
+export function drawStrokes(canvas: SkCanvas, strokes: BrushStroke[], layout: PageLayout): void {
+  withinPage(canvas, layout, () => {
+    canvas.concat(Skia.Matrix(layout.fromPhoto));
+    for (const stroke of strokes) drawStroke(canvas, stroke);
+  });
+}
+
+/** Draws in the page's pixels, `shrunk` of which go across one of the screen's. */
 export function drawPage(
   canvas: SkCanvas,
   scene: Scene,
   recipe: Recipe,
   layout: PageLayout,
-  mipmaps = MipmapMode.None,
+  shrunk = 1,
 ): void {
-  canvas.save();
-  canvas.clipRect(
-    Skia.XYWHRect(0, 0, layout.size.width, layout.size.height),
-    ClipOp.Intersect,
-    false,
-  );
-  // A corner of the paper may lie outside the photo.
-  canvas.drawColor(Skia.Color("white"));
-  drawPhoto(canvas, scene, recipe, layout, mipmaps);
-  canvas.concat(Skia.Matrix(layout.fromPhoto));
-  for (const stroke of recipe.strokes) drawStroke(canvas, stroke);
-  canvas.restore();
+  withinPage(canvas, layout, () => {
+    // A corner of the paper may lie outside the photo.
+    canvas.drawColor(Skia.Color("white"));
+    drawPhoto(canvas, scene, recipe, layout, shrunk);
+  });
+  drawStrokes(canvas, recipe.strokes, layout);
 }

@@ -4,10 +4,18 @@ import type { Size } from "@/types/geometry";
 import type { Recipe } from "@/types/recipe";
 
 import type { Context } from "../context";
-import { bitmapTurns, drawOffscreen, loadImage, storeImage } from "./bitmaps";
-import { drawPage, sizeOf } from "./draw";
+import {
+  bitmapTurns,
+  drawOffscreen,
+  loadImage,
+  sizeOf,
+  storeImage,
+  untilForeground,
+} from "./bitmaps";
+import { drawPage } from "./draw";
 import { layOut } from "./layout";
 import { EVEN_LIGHT, loadLight, measureLight } from "./light";
+import { closeScene } from "./scene";
 
 interface PageOrder {
   photoPath: string;
@@ -31,12 +39,12 @@ export async function renderPage(
     const photo = await loadImage(ctx, photoPath);
     const scene = { photo, photoSize: sizeOf(photo), light: loadLight(lighting) };
     try {
+      await untilForeground(ctx);
       throwIfCancelled(turn?.signal);
       const layout = layOut(scene.photoSize, recipe, maxSide);
       return drawOffscreen(layout.size, (canvas) => drawPage(canvas, scene, recipe, layout));
     } finally {
-      photo.dispose();
-      scene.light.image.dispose();
+      closeScene(scene);
     }
   }
 

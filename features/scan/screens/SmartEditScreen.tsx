@@ -1,3 +1,101 @@
-export function SmartEditScreen() {
-  return null;
+// Smart Edit: filters, the eraser and the colour brush, on one page after another.
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+
+import { FlatHeader } from "@/components/FlatHeader";
+import { Footer } from "@/components/Footer";
+import { IconButton } from "@/components/IconButton";
+import { Notice } from "@/components/Notice";
+import { Screen } from "@/components/Screen";
+import { useDraftPage, useDraftPages } from "@/hooks/useDraft";
+import type { ScreenProps } from "@/types/routes";
+
+import { BrushOptions } from "../components/edit/BrushOptions";
+import { FilterOptions } from "../components/edit/FilterOptions";
+import { Pager } from "../components/edit/Pager";
+import { PageStage } from "../components/edit/PageStage";
+import { ToolPanel } from "../components/edit/ToolPanel";
+import { useLeaving } from "../hooks/edit/useLeaving";
+import { createHistory } from "../store/edit/history";
+import { FIRST_TOOLS, type Tools } from "../store/edit/tools";
+
+export function SmartEditScreen({ navigation, route }: ScreenProps<"SmartEdit">) {
+  const { t } = useTranslation();
+  const [history] = useState(() => createHistory(route.params.pageId));
+  const { pageId, edits, trial, past, future, turnTo, tryOut, change, undo, redo } =
+    useStore(history);
+  const [tools, setTools] = useState(FIRST_TOOLS);
+  const adjust = (changes: Partial<Tools>) => setTools((old) => ({ ...old, ...changes }));
+  const { back, cancel, apply, applying } = useLeaving(edits);
+  const page = useDraftPage(pageId);
+  const pageIds = useDraftPages(page?.documentId).map(({ id }) => id);
+
+  if (!page) {
+    return (
+      <Screen>
+        <FlatHeader title={t("edit.title")} onBack={cancel} />
+        <Notice
+          icon="file-hidden"
+          title={t("edit.goneTitle")}
+          text={t("edit.goneText")}
+          buttons={[{ label: t("common.close"), onPress: cancel }]}
+        />
+      </Screen>
+    );
+  }
+
+  const index = pageIds.indexOf(pageId);
+  const recipe = { ...page.recipe, ...edits[pageId], ...trial };
+  return (
+    <Screen>
+      <FlatHeader
+        title={t("edit.title")}
+        subtitle={t("common.pageOf", { page: index + 1, total: pageIds.length })}
+        onBack={back}
+        actions={
+          <>
+            <IconButton
+              icon="undo"
+              label={t("common.undo")}
+              disabled={past.length === 0}
+              onPress={undo}
+            />
+            <IconButton
+              icon="redo"
+              label={t("common.redo")}
+              disabled={future.length === 0}
+              onPress={redo}
+            />
+            <IconButton
+              icon="crop"
+              label={t("edit.crop")}
+              onPress={() => navigation.navigate("Crop", { pageId })}
+            />
+          </>
+        }
+      />
+      <PageStage
+        page={page}
+        recipe={recipe}
+        tools={tools}
+        pager={<Pager index={index} count={pageIds.length} onTurn={(to) => turnTo(pageIds[to])} />}
+        onStrokes={(strokes) => change({ strokes })}
+        onColour={(color) => adjust({ color, tool: "brush" })}
+      />
+      <ToolPanel tool={tools.tool} onTool={(tool) => adjust({ tool })}>
+        {tools.tool === "filter" ? (
+          <FilterOptions recipe={recipe} pageIds={pageIds} change={change} tryOut={tryOut} />
+        ) : (
+          <BrushOptions tools={tools} onChange={adjust} />
+        )}
+      </ToolPanel>
+      <Footer
+        buttons={[
+          { label: t("common.cancel"), onPress: cancel },
+          { label: t("common.apply"), disabled: applying, onPress: apply },
+        ]}
+      />
+    </Screen>
+  );
 }

@@ -1,4 +1,6 @@
 // Sorts the mask's pixels into the few inks of the page, so that a blue stamp stays blue.
+import { hexOf } from "@/core/format/colour";
+
 import { blur, erode, type Plane, type Planes, sharesOf } from "../planes";
 import { groupAlike } from "./groups";
 import type { Survey } from "./survey";
@@ -30,9 +32,6 @@ function sumCores({ data, width, height }: ImageData, mask: Plane, { greys, cell
   }
   return { sums, inked: [...used.keys()].filter((cell) => used[cell]) };
 }
-
-const toHex = (colour: number[]) =>
-  `#${colour.map((value) => Math.round(value).toString(16).padStart(2, "0")).join("")}`;
 
 /** Numbers the mask's pixels by their ink, from 1, and gives the inks' colours. */
 export function sortInks(pixels: ImageData, mask: Plane, survey: Survey, ground: Planes): string[] {
@@ -67,6 +66,6 @@ export function sortInks(pixels: ImageData, mask: Plane, survey: Survey, ground:
     const [red, green, blue, weight] = sums.map((sum) =>
       group.reduce((all, cell) => all + sum[cell], 0),
     );
-    return toHex([red, green, blue].map((total) => 255 * (total / weight / 255) ** DEEPENING));
+    return hexOf([red, green, blue].map((total) => 255 * (total / weight / 255) ** DEEPENING));
   });
 }

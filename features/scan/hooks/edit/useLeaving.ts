@@ -1,0 +1,47 @@
+// The ways out of Smart Edit. Going back asks first if that would throw changes away.
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useLayoutEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { attempt, confirm } from "@/components/overlay";
+import { useApp } from "@/hooks/useApp";
+import { useBackButton } from "@/hooks/useBackButton";
+import { changeRecipe } from "@/services/draft";
+
+import type { History } from "../../store/edit/history";
+
+export function useLeaving(edits: History["edits"]) {
+  const { t } = useTranslation();
+  const ctx = useApp();
+  const navigation = useNavigation();
+  const [applying, setApplying] = useState(false);
+  const changes = Object.entries(edits);
+
+  // A second tap must not take the screen below with it.
+  const cancel = () => navigation.isFocused() && navigation.goBack();
+
+  async function back() {
+    const question = {
+      title: t("edit.discardTitle"),
+      text: t("edit.discardText"),
+      action: t("common.discard"),
+      danger: true,
+    };
+    if (changes.length === 0 || (await confirm(question))) cancel();
+  }
+
+  async function apply() {
+    setApplying(true);
+    await attempt(async () => {
+      for (const [pageId, edit] of changes) await changeRecipe(ctx, pageId, edit);
+      cancel();
+    });
+    setApplying(false);
+  }
+
+  useBackButton(useIsFocused(), back);
+  // On iOS, a stroke to the right would swipe the screen away.
+  useLayoutEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+
+  return { back, cancel, apply, applying };
+}

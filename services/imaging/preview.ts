@@ -1,0 +1,61 @@
+// A page on screen while it is edited. It is drawn from a smaller copy of the photo, since pages
+// that are being finished meanwhile need the one full bitmap.
+import { AlphaType, ColorType } from "@shopify/react-native-skia";
+
+import { hexOf } from "@/core/format/colour";
+import type { Point, Quad, Size } from "@/types/geometry";
+import type { Recipe } from "@/types/recipe";
+
+import type { Context } from "../context";
+import { withScratch } from "../storage";
+import { drawOffscreen, loadImage } from "./bitmaps";
+import { drawPage } from "./draw";
+import { layOut } from "./layout";
+import { loadLight, measureLight } from "./light";
+import type { Scene } from "./scene";
+
+/** A third of a 12 MP photo's memory, in which small print can still be read. */
+const COPY = { maxSide: 2400, quality: 0.9 };
+
+const ONE_PIXEL = {
+  width: 1,
+  height: 1,
+  colorType: ColorType.RGBA_8888,
+  alphaType: AlphaType.Unpremul,
+};
+
+interface Shot {
+  photoPath: string;
+  photoSize: Size;
+  corners: Quad | null;
+}
+
+/** The scene serves every recipe with these corners. The caller closes it. */
+export function openPreview(
+  ctx: Context,
+  { photoPath, photoSize, corners }: Shot,
+  signal?: AbortSignal,
+): Promise<Scene> {
+  return withScratch(ctx, async (folder) => {
+    const lighting = await measureLight(
+      ctx,
+      { path: photoPath, corners },
+      { priority: "screen", signal },
+    );
+    await ctx.device.images.redraw(photoPath, `${folder}/copy.jpg`, COPY);
+    const photo = await loadImage(ctx, `${folder}/copy.jpg`);
+    return { photo, photoSize, light: loadLight(lighting) };
+  });
+}
+
+/** The colour at a point of the finished page, as #RRGGBB. */
+export function colourAt(scene: Scene, recipe: Recipe, { x, y }: Point): string {
+  const drawn = drawOffscreen(ONE_PIXEL, (canvas) => {
+    canvas.translate(-x, -y);
+    drawPage(canvas, scene, recipe, layOut(scene.photoSize, recipe));
+  });
+  const pixel = drawn.readPixels(0, 0, ONE_PIXEL);
+  drawn.dispose();
+  if (!pixel) throw new Error("The page could not be read back");
+  return hexOf([pixel[0], pixel[1], pixel[2]]);
+}
