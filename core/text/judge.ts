@@ -1,7 +1,7 @@
 // Whether a PDF's text layer says what is printed. Most Hindi and Marathi layers do not: they hold
 // valid Devanagari with the wrong letters, which only OCR of the same page can show.
 import type { Size } from "@/types/geometry";
-import type { Line, Word } from "@/types/text";
+import type { Line, PageText, Word } from "@/types/text";
 
 import { fold } from "./fold";
 import { coverOf, spell, wordsOf } from "./lines";
@@ -15,6 +15,9 @@ const GARBLED_LINE = { letters: 10, plausibility: 0.5 };
 
 /** The share of a page's height, at either end, in which scanners stamp their name or a number. */
 const MARGIN = 0.05;
+
+/** A picture this large, with fewer words than this, may be a scan under a typed heading. */
+const SCAN = { pictureShare: 0.25, words: 80 };
 
 /** Typing slips leave up to this share of a sound layer's Devanagari ill-formed. */
 const ILL_FORMED = 0.03;
@@ -31,13 +34,14 @@ function isGarbled({ words }: Line): boolean {
 }
 
 /** Whether the layer can be trusted with no OCR to hold it against. */
-export function isPlainlySound(layer: Line[], { height }: Size): boolean {
-  const words = wordsOf(layer);
+export function isPlainlySound({ lines, pictureShare }: PageText, { height }: Size): boolean {
+  const words = wordsOf(lines);
+  if (pictureShare >= SCAN.pictureShare && words.length < SCAN.words) return false;
   return (
     words.some(({ box }) => box.y + box.h > MARGIN * height && box.y < (1 - MARGIN) * height) &&
     !words.some(({ text }) => hasDevanagari(text)) &&
     plausibility(words) >= PLAUSIBLE &&
-    !layer.some(isGarbled)
+    !lines.some(isGarbled)
   );
 }
 

@@ -65,3 +65,19 @@ export function lineScore({
   const length = words.reduce((sum, word) => sum + word.text.length, 0) / (words.length || 1);
   return plausibility(words) * Math.min(1, length / USUAL_WORD_LENGTH);
 }
+
+/** A word is doubtful if its confidence and its line's average less than this. */
+const DOUBTFUL = 0.4;
+
+/** Leaves out what the recogniser made of rules and pictures: doubtful, and no word either. */
+export function withoutScraps(lines: RecognisedLine[]): RecognisedLine[] {
+  return lines.flatMap((line) => {
+    const ofLine = line.confidence ?? 1;
+    const words = line.words.filter(
+      (word) =>
+        (ofLine + (word.confidence ?? ofLine)) / 2 >= DOUBTFUL ||
+        (word.text.length > USUAL_WORD_LENGTH && plausibility([word]) === 1),
+    );
+    return words.length > 0 ? [{ ...line, words }] : [];
+  });
+}

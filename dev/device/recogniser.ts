@@ -1,51 +1,52 @@
-// Tesseract stands in for ML Kit, with a worker for each script's model.
+// Tesseract stands in for ML Kit. A page is read in strips, side by side on the computer's cores.
 
+import { languageOf } from "@/core/text/languages";
 import type { Language } from "@/types/library";
-import type { Recogniser, Script } from "@/types/recogniser";
-import { type Bbox, createWorker, OEM, PSM, type Worker } from "tesseract.js";
+import type { RecognisedBlock, RecognisedLine, Recogniser } from "@/types/recogniser";
+import type { Bbox, Line } from "tesseract.js";
 
 import { fileAt } from "../workers/opfs";
+import { type Grey, rowsOf, toGrey } from "./tesseract/grey";
+import { CORES, type Model, readLines } from "./tesseract/pool";
+import { cutStrips, sampleRows, type Strip } from "./tesseract/strips";
 
-const workers = new Map<string, Promise<Worker>>();
+/** Pixels. A picture this small is a patch for auto-rotate, which either model reads well enough. */
+const PATCH_SIDE = 1000;
 
-function modelFor(script: Script, languages: Language[]): string {
-  if (script === "latin") return "eng";
+/** ML Kit has one model for Devanagari and Tesseract has two, so a few lines choose between them. */
+async function devanagariModel(grey: Grey, languages: Language[]): Promise<Model> {
   if (!languages.includes("mr")) return "hin";
-  return languages.includes("hi") ? "hin+mar" : "mar";
+  if (!languages.includes("hi") || Math.max(grey.width, grey.height) <= PATCH_SIDE) return "mar";
+  const sample = await readLines("mar", rowsOf(grey, sampleRows(grey)));
+  return languageOf(sample.map(({ text }) => text).join(""), languages) === "hi" ? "hin" : "mar";
 }
 
-async function startWorker(model: string): Promise<Worker> {
-  const worker = await createWorker(model, OEM.LSTM_ONLY, {
-    workerPath: "/vendor/worker.min.js",
-    corePath: "/vendor",
-    langPath: "/vendor",
-    cacheMethod: "none",
+function lineOf({ words, confidence, baseline }: Line, model: Model, top: number): RecognisedLine {
+  const boxOf = ({ x0, y0, x1, y1 }: Bbox) => ({ x: x0, y: top + y0, w: x1 - x0, h: y1 - y0 });
+  return {
+    words: words.map(({ text, bbox, confidence }) => ({
+      // The Devanagari models give a bar for many a danda.
+      text: model === "eng" ? text : text.replaceAll("|", "।"),
+      box: boxOf(bbox),
+      confidence: confidence / 100,
+    })),
+    confidence: confidence / 100,
+    angle: (Math.atan2(baseline.y1 - baseline.y0, baseline.x1 - baseline.x0) * 180) / Math.PI,
+  };
+}
+
+async function readStrip(model: Model, grey: Grey, strip: Strip): Promise<RecognisedBlock> {
+  const own = (await readLines(model, rowsOf(grey, strip))).filter(({ bbox }) => {
+    const middle = strip.from + (bbox.y0 + bbox.y1) / 2;
+    return middle >= strip.top && middle < strip.bottom;
   });
-  await worker.setParameters({ tessedit_pageseg_mode: PSM.AUTO, debug_file: "/dev/null" });
-  return worker;
+  return { lines: own.map((line) => lineOf(line, model, strip.from)) };
 }
-
-const boxOf = ({ x0, y0, x1, y1 }: Bbox) => ({ x: x0, y: y0, w: x1 - x0, h: y1 - y0 });
 
 export const recogniser: Recogniser = {
   async read(path, script, languages) {
-    const model = modelFor(script, languages);
-    const worker = workers.get(model) ?? startWorker(model);
-    workers.set(model, worker);
-    const { data } = await (
-      await worker
-    ).recognize(await fileAt(path), {}, { text: false, blocks: true });
-    return (data.blocks ?? [])
-      .flatMap((block) => block.paragraphs)
-      .map(({ lines }) => ({
-        lines: lines.map((line) => ({
-          words: line.words.map(({ text, bbox }) => ({ text, box: boxOf(bbox) })),
-          confidence: line.confidence / 100,
-          angle:
-            (Math.atan2(line.baseline.y1 - line.baseline.y0, line.baseline.x1 - line.baseline.x0) *
-              180) /
-            Math.PI,
-        })),
-      }));
+    const grey = await toGrey(await fileAt(path));
+    const model = script === "latin" ? "eng" : await devanagariModel(grey, languages);
+    return Promise.all(cutStrips(grey, CORES).map((strip) => readStrip(model, grey, strip)));
   },
 };

@@ -1,24 +1,19 @@
 // The device's recogniser takes one picture at a time, the most urgent first.
+import { addTurn } from "@/core/geometry/turns";
 import { createTurns, type Turn } from "@/core/jobs";
+import { SCRIPTS } from "@/core/text/languages";
 import { keepWords } from "@/core/text/lines";
 import { mergeReadings } from "@/core/text/merge";
 import type { Language } from "@/types/library";
-import type { RecognisedBlock, RecognisedLine, Script } from "@/types/recogniser";
+import type { RecognisedLine, Script } from "@/types/recogniser";
 
 import { type Context, perApp } from "../context";
 
-const SCRIPTS: Record<Language, Script> = { hi: "devanagari", mr: "devanagari", en: "latin" };
-
 const turnsOf = perApp(createTurns);
 
-export function recognise(
-  ctx: Context,
-  path: string,
-  script: Script,
-  languages: Language[],
-  turn?: Turn,
-): Promise<RecognisedBlock[]> {
-  return turnsOf(ctx)(() => ctx.device.recogniser.read(path, script, languages), turn);
+/** Android also reads text that lies sideways or upside down, and says so by its angle. */
+function withTurn(line: RecognisedLine): RecognisedLine {
+  return { ...line, turn: addTurn(0, 90 * Math.round((line.angle ?? 0) / 90)) };
 }
 
 /** Reads a picture with the models of all the languages, side by side, and merges their lines. */
@@ -31,11 +26,13 @@ export function recogniseLines(
   async function readWith(script: Script) {
     if (!languages.some((language) => SCRIPTS[language] === script)) return [];
     const blocks = await ctx.device.recogniser.read(path, script, languages);
-    const lines = blocks.flatMap((block) => block.lines);
+    const lines = blocks.flatMap((block) => block.lines).map(withTurn);
     return keepWords(lines, ({ text }) => text.trim() !== "");
   }
   return turnsOf(ctx)(async () => {
-    const [devanagari, latin] = await Promise.all([readWith("devanagari"), readWith("latin")]);
-    return mergeReadings(devanagari, latin);
+    const [devanagari, latin] = [readWith("devanagari"), readWith("latin")];
+    // Even if one fails, the turn lasts until both are done with the picture.
+    await Promise.allSettled([devanagari, latin]);
+    return mergeReadings(await devanagari, await latin);
   }, turn);
 }

@@ -2,6 +2,7 @@
 // gives the writes that are left, so that the caller can drop them if the document has changed.
 import { createPacer, type Turn } from "@/core/jobs";
 import { isBorneOut, isPlainlySound } from "@/core/text/judge";
+import { withLayerLanguages } from "@/core/text/languages";
 import { byColumns } from "@/core/text/order";
 import { NO_TEXT } from "@/core/text/readings";
 import type { Document, Page } from "@/types/library";
@@ -32,9 +33,8 @@ export const indexLayers: Step = async (ctx, { document, pages, turn }) => {
   const texts = await extractText(ctx, document.filePath, pages, turn);
   return async (tx) => {
     const pace = createPacer();
-    for (const page of pages) {
-      const layer = byColumns(texts.find(({ index }) => index === page.index)?.lines ?? []);
-      const sound = isPlainlySound(layer, page);
+    for (const [at, page] of pages.entries()) {
+      const [layer, sound] = [byColumns(texts[at].lines), isPlainlySound(texts[at], page)];
       await writePageText(tx, page.id, { ...NO_TEXT, layer, sound });
       if (page.ocr === "never" || (page.ocr === "ifNeeded" && sound)) await handIn(tx, page.ticket);
       await pace();
@@ -43,7 +43,9 @@ export const indexLayers: Step = async (ctx, { document, pages, turn }) => {
 };
 
 export const recognisePage: Step = async (ctx, { document, pages: [page], turn }) => {
-  const recognised = await readPage(ctx, document, page, turn);
+  const known = (await readPageText(ctx.db, page.id)) ?? NO_TEXT;
+  const languages = withLayerLanguages(document.ocrLanguages, known.layer);
+  const recognised = await readPage(ctx, { filePath: document.filePath, page, languages, turn });
   const lines = recognised.flatMap((paragraph) => paragraph.lines);
   return async (tx) => {
     // The page has been queued anew meanwhile, perhaps in other languages.

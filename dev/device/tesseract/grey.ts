@@ -6,6 +6,11 @@ export interface Grey {
   height: number;
 }
 
+export interface Rows {
+  from: number;
+  to: number;
+}
+
 export async function toGrey(file: Blob): Promise<Grey> {
   const bitmap = await createImageBitmap(file);
   const { width, height } = bitmap;
@@ -20,6 +25,6 @@ export async function toGrey(file: Blob): Promise<Grey> {
 }
 
 /** Some of its rows, as a PGM file. */
-export function rowsOf({ pixels, width }: Grey, from: number, to: number): Blob {
+export function rowsOf({ pixels, width }: Grey, { from, to }: Rows): Blob {
   return new Blob([`P5 ${width} ${to - from} 255\n`, pixels.subarray(from * width, to * width)]);
 }

@@ -23,6 +23,8 @@ async function startWorker(model: Model): Promise<Worker> {
     tessedit_pageseg_mode: PSM.AUTO,
     // Otherwise each line in the other script is read a second time, as white on black.
     tessedit_do_invert: "0",
+    // Sauvola's local threshold. With one for the whole picture, a tinted box turns black.
+    thresholding_method: "2",
     user_defined_dpi: "240",
     debug_file: "/dev/null",
   });

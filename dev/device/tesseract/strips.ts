@@ -1,12 +1,11 @@
 // Cuts a page into strips of about equal ink, between its lines, so that several cores can read it.
+import type { Grey, Rows } from "./grey";
 
-export interface Strip {
-  /** The rows whose lines belong to this strip. */
+/** It is read with more rows than its own, where a cut runs through print. */
+export interface Strip extends Rows {
+  /** The rows whose lines belong to it. */
   top: number;
   bottom: number;
-  /** The rows to read: more than its own, where a cut runs through print. */
-  from: number;
-  to: number;
 }
 
 /** About a hundred words, which take longer to read than a worker takes to start. */
@@ -16,33 +15,41 @@ const STROKES_PER_STRIP = 25_000;
 const REACH = 0.04;
 const OVERLAP = 0.025;
 
+/** Rows of clear paper that Tesseract wants on either side of a cut. */
+const CLEARANCE = 4;
+
+/** Darker than any tinted box, and lighter than the middle of a stroke. */
 const INK = 140;
 
+/** About thirty words, among which Hindi and Marathi each show themselves several times. */
+const STROKES_PER_SAMPLE = 7000;
+
 /** How many strokes each row of grey pixels crosses. */
-function strokesByRow(grey: Uint8Array, width: number): number[] {
-  return Array.from({ length: grey.length / width }, (_, row) => {
+function strokesByRow({ pixels, width, height }: Grey): number[] {
+  return Array.from({ length: height }, (_, row) => {
     let strokes = 0;
     for (let at = row * width + 1; at < (row + 1) * width; at++)
-      if (grey[at] < INK && grey[at - 1] >= INK) strokes++;
+      if (pixels[at] < INK && pixels[at - 1] >= INK) strokes++;
     return strokes;
   });
 }
 
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
-/** Rows of clear paper that Tesseract wants on either side of a cut. */
-const CLEARANCE = 4;
+function runningTotals(values: number[]): number[] {
+  let total = 0;
+  return values.map((value) => (total += value));
+}
 
-export function cutStrips(grey: Uint8Array, width: number, most: number): Strip[] {
-  const rows = strokesByRow(grey, width);
+export function cutStrips(grey: Grey, most: number): Strip[] {
+  const rows = strokesByRow(grey);
   const [height, total] = [rows.length, sum(rows)];
   const count = Math.min(most, Math.max(1, Math.round(total / STROKES_PER_STRIP)));
   const inkNear = (row: number) => sum(rows.slice(Math.max(0, row - CLEARANCE), row + CLEARANCE));
 
-  let passed = 0;
-  const shares = rows.map((strokes) => (passed += strokes) / total);
+  const passed = runningTotals(rows);
   const cuts = Array.from({ length: count - 1 }, (_, at) => {
-    const even = shares.findIndex((share) => share >= (at + 1) / count);
+    const even = passed.findIndex((strokes) => strokes >= (total * (at + 1)) / count);
     const near = [...rows.keys()].filter((row) => Math.abs(row - even) <= REACH * height);
     return near.reduce((best, row) => (inkNear(row) < inkNear(best) ? row : best), even);
   });
@@ -54,4 +61,14 @@ export function cutStrips(grey: Uint8Array, width: number, most: number): Strip[
     const [from, to] = [top - overlap(top), bottom + overlap(bottom)];
     return { top, bottom, from: Math.max(0, from), to: Math.min(height, to) };
   });
+}
+
+/** A few lines from the middle of the print. */
+export function sampleRows(grey: Grey): Rows {
+  const passed = runningTotals(strokesByRow(grey));
+  const start = (passed[grey.height - 1] - STROKES_PER_SAMPLE) / 2;
+  return {
+    from: passed.findIndex((strokes) => strokes >= start),
+    to: passed.findLastIndex((strokes) => strokes <= start + STROKES_PER_SAMPLE) + 1,
+  };
 }

@@ -1,0 +1,78 @@
+import { isBorneOut, isPlainlySound } from "@/core/text/judge";
+import { spell } from "@/core/text/lines";
+import { mergeReadings } from "@/core/text/merge";
+import { lineScore, withoutScraps } from "@/core/text/plausible";
+import { typeset } from "@/test/support/text";
+
+const A4 = { width: 595, height: 842 };
+
+/** One line, with a confidence for each word or, as on iOS, none. */
+function read(text, ...sure) {
+  const [{ words }] = typeset(text);
+  const confidence = sure.length > 0 ? sure.reduce((a, b) => a + b) / sure.length : null;
+  return [{ words: words.map((word, at) => ({ ...word, confidence: sure[at] })), confidence }];
+}
+
+const merged = (devanagari, latin) =>
+  mergeReadings(devanagari, latin).map(({ words }) => spell(words));
+
+describe("merging the two models", () => {
+  test("a line that both read comes out once, from the surer", () => {
+    expect(merged(read("Tax inv0ice", 0.7), read("Tax invoice", 0.9))).toEqual(["Tax invoice"]);
+    expect(merged(read("भारत सरकार", 0.8), read("HRd  TRPIR", 0.4))).toEqual(["भारत सरकार"]);
+  });
+
+  test("a mixed line takes each word from the model that can read it", () => {
+    const devanagari = read("पावती (७5] क्रमांक", 0.95, 0.2, 0.9);
+    expect(merged(devanagari, read("qradl GST4 PHIB", 0.3, 0.9, 0.4))).toEqual([
+      "पावती GST4 क्रमांक",
+    ]);
+  });
+
+  test("with no confidence, Devanagari is never given up for likely Latin", () => {
+    expect(merged(read("कर inVoiCe"), read("FT invoice"))).toEqual(["कर invoice"]);
+  });
+
+  test("with no confidence, words score above what turned text reads as", () => {
+    const [words, scraps] = [read("सर्व नागरिकांना Tax invoice"), read("ा] 3ɔ!oʌu! xeL ्् k")];
+    expect(lineScore(words[0])).toBeGreaterThan(0.9);
+    expect(lineScore(scraps[0])).toBeLessThan(0.3);
+  });
+
+  test("doubtful scraps are dropped, and doubtful words kept", () => {
+    const [{ words }] = withoutScraps(read("~= पावती ee", 0.1, 0.2, 0.2));
+    expect(spell(words)).toBe("पावती");
+  });
+});
+
+describe("judging a text layer", () => {
+  const ENGLISH = "Please keep this invoice (No. 4821, GSTIN 27AB) for your records.\n".repeat(12);
+  const trusted = (text, { pictureShare = 0, top = 100 } = {}) =>
+    isPlainlySound({ lines: typeset(text, { top }), pictureShare }, A4);
+
+  test("only plain English is trusted without OCR", () => {
+    expect(trusted(ENGLISH)).toBe(true);
+    expect(trusted(ENGLISH, { pictureShare: 1 })).toBe(true);
+    expect(trusted("")).toBe(false);
+    expect(trusted("भारत सरकार")).toBe(false);
+    expect(trusted("Hkkjr ljdkj")).toBe(false);
+    expect(trusted(`${ENGLISH}Hkkjr ljdkj dk jkti=`)).toBe(false);
+    expect(trusted("Scanned with a phone", { top: 820 })).toBe(false);
+    expect(trusted("Annexure two", { pictureShare: 0.8 })).toBe(false);
+  });
+
+  const PRINTED = `महिला विभाग निर्णय दिनांक किंमत जिल्हा यांना कळवावे
+सर्व सकाळी दहा वाजता शाळेच्या सभागृहात ग्रामसभा होईल
+या सभेत पाणी पुरवठा व रस्ते दुरुस्ती यावर चर्चा`;
+
+  test("OCR's own slips do not condemn a layer", () => {
+    const recognised = PRINTED.replace("सकाळी", "सकाली").replace("पाणी", "पाणो");
+    expect(isBorneOut(typeset(PRINTED), typeset(recognised))).toBe(true);
+  });
+
+  test("one letter that is wrong every time does", () => {
+    const layer = PRINTED.replace(/(.)ि/g, "ह$1");
+    expect(layer).toContain("महहला");
+    expect(isBorneOut(typeset(layer), typeset(PRINTED))).toBe(false);
+  });
+});
