@@ -48,7 +48,7 @@ export function ExportSheet({ errand, hasFooter, onClose }: Props) {
       onClose={onClose}
       buttons={
         fields.size === "any"
-          ? outletsFor(ctx, errand).map(({ outlet, label }) => ({
+          ? outletsFor(ctx, purpose).map(({ outlet, label }) => ({
               label,
               onPress: () => go(outlet),
             }))
@@ -80,7 +80,7 @@ export function ExportSheet({ errand, hasFooter, onClose }: Props) {
           problem={problems.pages && say(problems.pages)}
         />
       )}
-      {hasFooter && (
+      {hasFooter && fields.format === "pdf" && (
         <SwitchRow
           flush
           label={t("export.footer")}

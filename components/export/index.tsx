@@ -6,6 +6,8 @@ import { attempt, present } from "../overlay";
 import { ExportSheet } from "./ExportSheet";
 import type { Errand } from "./questions";
 
+export { handOver, outletsFor } from "./outlets";
+
 function openSheet(ctx: Context, purpose: Errand["purpose"], ids: string[]): Promise<void> {
   return attempt(async () => {
     const errand: Errand = { purpose, documents: [] };

@@ -1,6 +1,6 @@
 // The ways in which a copy leaves: the share sheet, Downloads, or a folder that the user picks.
 import type { Context } from "@/services/context";
-import { type Copy, saveCopies, sendParcel, wrapUp } from "@/services/export";
+import { type Parcel, saveCopies, sendParcel, wrapUp } from "@/services/export";
 import { i18n } from "@/services/language";
 
 import { toast, withProgress } from "../overlay";
@@ -15,14 +15,14 @@ const LABELS = {
 } as const;
 
 /** The main one last. */
-export function outletsFor({ device }: Context, { purpose }: Errand) {
+export function outletsFor({ device }: Context, purpose: Errand["purpose"]) {
   const places: Outlet[] = device.sharing.downloads ? ["folder", "downloads"] : ["folder"];
   const outlets: Outlet[] = purpose === "share" ? ["share"] : places;
   return outlets.map((outlet) => ({ outlet, label: i18n.t(LABELS[outlet]) }));
 }
 
 /** Tells whether the copies left. `scratch` is the folder that they were made in. */
-export async function handOver(ctx: Context, outlet: Outlet, copies: Copy[], scratch: string) {
+export async function handOver(ctx: Context, outlet: Outlet, copies: Parcel[], scratch: string) {
   const { sharing, pickers } = ctx.device;
   if (outlet === "share") {
     const title = i18n.t("export.preparing");

@@ -47,7 +47,7 @@ function makeAndHandOver(
         <Preview
           copies={made}
           limit={limit}
-          buttons={outletsFor(ctx, errand).map((way) => ({
+          buttons={outletsFor(ctx, errand.purpose).map((way) => ({
             label: way.label,
             onPress: () => close(way.outlet),
           }))}

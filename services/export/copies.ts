@@ -5,16 +5,12 @@ import type { Size } from "@/types/geometry";
 import type { Job } from "@/types/jobs";
 
 import type { Context } from "../context";
+import type { Parcel } from "./deliver";
 import { jpegCopies } from "./jpegCopies";
 import { type CopyOptions, type Format, type Order, readOrder } from "./order";
 import { pdfCopy } from "./pdfCopy";
 
-export interface Copy {
-  /** Ends in `fileName`. */
-  path: string;
-  fileName: string;
-  documentName: string;
-  format: Format;
+export interface Copy extends Parcel {
   bytes: number;
   /** The shape of each page. */
   pages: Size[];

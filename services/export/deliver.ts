@@ -9,32 +9,35 @@ import { writeZip } from "../archive";
 import type { Context } from "../context";
 import { i18n } from "../language";
 import { moveToOutbox } from "../storage";
-import type { Copy } from "./copies";
 
-interface Parcel {
+/** A finished file in a scratch folder. */
+export interface Parcel {
+  /** Ends in `fileName`. */
   path: string;
   fileName: string;
+  documentName: string;
   format: keyof typeof MIME;
 }
 
 /** The share sheet takes one file, so several go as a ZIP, made in the same scratch folder. */
 export async function wrapUp(
   ctx: Context,
-  copies: Copy[],
+  copies: Parcel[],
   folder: string,
   job?: Job,
 ): Promise<Parcel> {
   if (copies.length === 1) return copies[0];
   const names = [...new Set(copies.map(({ documentName }) => documentName))];
   const name = names.length > 1 ? i18n.t("export.documents", { count: names.length }) : names[0];
-  const path = `${folder}/parcel.zip`;
+  const fileName = fileNameFor(name, ".zip");
+  const path = `${folder}/${fileName}`;
   await writeZip(
     ctx,
     path,
     copies.map((copy) => ({ name: copy.fileName, path: copy.path })),
     job,
   );
-  return { path, fileName: fileNameFor(name, ".zip"), format: "zip" };
+  return { path, fileName, documentName: name, format: "zip" };
 }
 
 export async function sendParcel(ctx: Context, { path, fileName, format }: Parcel): Promise<void> {
@@ -48,7 +51,7 @@ export async function sendParcel(ctx: Context, { path, fileName, format }: Parce
 }
 
 /** Gives the names that the files got there. */
-export async function saveCopies(copies: Copy[], destination: Destination, job: Job = {}) {
+export async function saveCopies(copies: Parcel[], destination: Destination, job: Job = {}) {
   const names: string[] = [];
   for (const { path, format } of copies) {
     throwIfCancelled(job.signal);

@@ -1,4 +1,4 @@
 export { type Copy, makeCopies } from "./copies";
-export { saveCopies, sendParcel, wrapUp } from "./deliver";
+export { type Parcel, saveCopies, sendParcel, wrapUp } from "./deliver";
 export { TooLarge } from "./fit/ladder";
 export { breaksSignature, type CopyOptions, type Format, gainsText } from "./order";

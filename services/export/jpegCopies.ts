@@ -37,9 +37,8 @@ export async function jpegCopies(ctx: Context, order: Order, folder: string, job
       flattened ??= await pdfCopy(ctx, { ...order, limit: NO_LIMIT }, folder, { signal });
       return drawPage(ctx, { path: flattened.path, page: { ...page, index: at }, to }, signal);
     }
-    // The scan itself is sharper than a drawing of its page, and has no margins.
-    if (page.imagePath && (!page.footer || order.dropsFooter)) return page.imagePath;
-    return drawPage(ctx, { path: document.filePath, page, to }, signal);
+    // The scan itself is sharper than a drawing of its page, and has no margins or footer.
+    return page.imagePath ?? drawPage(ctx, { path: document.filePath, page, to }, signal);
   }
 
   const copies = [];

@@ -48,7 +48,9 @@ export async function readOrder(ctx: Context, id: string, options: CopyOptions):
   const pages = all.filter(({ index }) => options.pages?.includes(index) ?? true);
   if (pages.length === 0) throw new Refusal("export.noSuchPage", { count: all.length });
   const ids = new Set(pages.map((page) => page.id));
-  const dropsFooter = Boolean(options.withoutFooter) && pages.some(({ footer }) => footer);
+  // The footer is a link, which a JPEG cannot hold.
+  const unwanted = options.withoutFooter || options.format === "jpeg";
+  const dropsFooter = unwanted && pages.some(({ footer }) => footer);
   return {
     document,
     storedBytes: await sizeOf(ctx, document.filePath),

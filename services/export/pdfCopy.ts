@@ -4,7 +4,7 @@ import type { Job } from "@/types/jobs";
 
 import type { Context } from "../context";
 import { ifSound } from "../pdf";
-import { hiddenLines } from "../text";
+import { hiddenLines, pagesWithHiddenText } from "../text";
 import { type Sized, TooLarge } from "./fit/ladder";
 import { rebuild } from "./fit/rebuild";
 import { copyAndFlatten, type TextOf } from "./flatten";
@@ -18,8 +18,7 @@ async function appendedCopy(ctx: Context, order: Order, folder: string, job: Job
     return { path, bytes: await sizeOf(ctx, path) };
   }
 
-  const read = new Set<string>();
-  for (const { id } of order.pages) if ((await hiddenLines(ctx.db, id)).length > 0) read.add(id);
+  const read = await pagesWithHiddenText(ctx.db, order.document.id);
   if (read.size === 0 || keepsSignature(order)) return copyWith(null);
   const textOf: TextOf = async ({ id }) => (read.has(id) ? hiddenLines(ctx.db, id) : []);
   if (order.document.source === "scan") return copyWith(textOf);

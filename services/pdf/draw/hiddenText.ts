@@ -14,8 +14,8 @@ export interface Kit {
   codes: Codes;
 }
 
-/** In line heights. Readers run words together whose boxes come closer. */
-const LEAST_GAP = 0.15;
+/** In line heights. Poppler runs words together at 0.15, even across a space. */
+const LEAST_GAP = 0.18;
 /** In font sizes. Poppler takes letters that advance under 0.1 for overprinting, and parts them. */
 const LEAST_ADVANCE = 0.12;
 
@@ -30,7 +30,7 @@ function layOut({ words, turn = 0 }: Line, codes: Codes) {
   const runs = boxes.map(({ x, w }, at) => {
     const next = boxes[at + 1];
     const room = next && next.x > x ? next.x - x - LEAST_GAP * h : w;
-    return { x, w: clamp(room, w / 2, w), codes: encode(words[at].text, codes) };
+    return { x, w: clamp(room, w / 4, w), codes: encode(words[at].text, codes) };
   });
   const narrowest = Math.min(...runs.map((run) => run.w / run.codes.length));
   const size = Math.max(1, tenths(clamp(narrowest / LEAST_ADVANCE, h / 2, h)));
@@ -56,7 +56,7 @@ function setLine(line: Line, { name, codes }: Kit): string {
   /** Whole percentages are short, and the next space makes up for their rounding. */
   function stretch(shown: string[], width: number) {
     const natural = (shown.length * size * ADVANCE) / EM;
-    const percent = Math.max(1, Math.round((100 * width) / natural));
+    const percent = Math.max(1, Math.floor((100 * width) / natural));
     steps.push(`${percent} Tz<${shown.join("")}>Tj`);
     pen += (natural * percent) / 100;
   }

@@ -1,0 +1,116 @@
+import fs from "node:fs";
+
+import { addDocument, getPages } from "@/services/library";
+import { startApp } from "@/test/support/device";
+import {
+  HIGHLIGHT,
+  highlighted,
+  importBytes,
+  inked,
+  lineOf,
+  mark,
+  setRecognised,
+  share,
+  storeScan,
+} from "@/test/support/exports";
+import { PAPERS, shoot } from "@/test/support/papers";
+import {
+  HELVETICA,
+  pagesOf,
+  rawPdf,
+  simplePdf,
+  stream,
+  throughQpdf,
+  words,
+} from "@/test/support/rawPdf";
+import { pdfFaults, pdfInfo, pdfPixels, pdfText } from "@/test/support/readers";
+
+let ctx;
+beforeAll(async () => (ctx = await startApp()));
+
+/** Every byte of the file, and every object in it decoded, whether or not a page uses it. */
+const insides = (file) =>
+  `${fs.readFileSync(file)}${throughQpdf(file, "--qdf", "--preserve-unreferenced")}`;
+
+test.each(["table", "stream"])(
+  "nothing of a page that is left out stays in the file (%s)",
+  async (kind) => {
+    const form = (content, entries = "") =>
+      stream(content, `/Subtype /Form /BBox [0 0 300 400] ${entries}`);
+    const pages = [
+      {
+        content: "/Outer Do",
+        entries: "/Annots [20 0 R 22 0 R] /PieceInfo << /Editor (SECRET draft) >>",
+      },
+      { content: `${words("SECRET text")} /Private Do`, entries: "/Annots [23 0 R]" },
+    ];
+    const objects = {
+      ...pagesOf(pages, {
+        resources: `${HELVETICA} /XObject << /Outer 4 0 R /Inner 5 0 R /Private 6 0 R >>`,
+        catalog: "/AcroForm << /Fields [21 0 R] /DR 3 0 R /XFA (SECRET data) >> /Outlines 7 0 R",
+      }),
+      4: form("/Inner Do", "/Resources 3 0 R"),
+      5: form(words("Wanted")),
+      6: form(words("SECRET picture")),
+      7: "<< /First 8 0 R /Last 8 0 R >>",
+      8: "<< /Title (SECRET heading) /Parent 7 0 R /Dest [12 0 R /Fit] >>",
+      20: "<< /Subtype /Link /Rect [0 0 9 9] /Dest [12 0 R /Fit] >>",
+      21: "<< /T (person) /Kids [22 0 R 23 0 R] >>",
+      22: "<< /Subtype /Widget /Rect [9 9 90 30] /Parent 21 0 R /FT /Tx /T (town) /V (Nashik) /P 10 0 R >>",
+      23: "<< /Subtype /Widget /Rect [9 9 90 30] /Parent 21 0 R /FT /Tx /T (pay) /V (SECRET pay) /P 12 0 R >>",
+    };
+    const document = await importBytes(ctx, rawPdf({ objects, kind }));
+    await mark(ctx, document, 0, HIGHLIGHT);
+    await setRecognised(ctx, document, 1, [lineOf("SECRET reading")]);
+
+    const file = await share(ctx, document, { pages: [0] });
+    expect(pdfFaults(file)).toBe("");
+    expect(pdfText(file)).toEqual([expect.stringContaining("Wanted")]);
+    expect(pdfPixels(file).share(highlighted, HIGHLIGHT.rects[0])).toBe(1);
+    expect(insides(file).match(/SECRET \w+|TipanHidden/g)).toBeNull();
+    expect(JSON.parse(throughQpdf(file, "--json")).acroform.fields).toMatchObject([
+      { fullname: "person.town", value: "u:Nashik" },
+    ]);
+  },
+);
+
+test("a page that cannot be taken apart goes as a picture, with its text", async () => {
+  const objects = {
+    ...pagesOf([{}, {}]),
+    11: stream(`${Buffer.from(words("Odd")).toString("hex")}>`, "/Filter /AHx"),
+  };
+  const file = await share(ctx, await importBytes(ctx, rawPdf({ objects })), { pages: [0] });
+  expect(pdfText(file).map((text) => text.trim())).toEqual(["Odd"]);
+  expect(pdfPixels(file).share(inked, { x: 100, y: 190, w: 25, h: 10 })).toBeGreaterThan(0.2);
+});
+
+test("the footer can be left off a scan that was merged into another PDF", async () => {
+  const scan = await storeScan(ctx, [shoot(PAPERS.cover, { width: 200 })]);
+  const sources = [await importBytes(ctx, simplePdf([{ content: words("Form") }])), scan];
+  const merged = await addDocument(
+    ctx,
+    { name: "Merged", docDate: scan.docDate, source: "import" },
+    async (folder) => {
+      const to = `${folder}/merged.pdf`;
+      await ctx.engine.call("gatherPages", {
+        to,
+        pages: sources.map((one) => ({ path: one.filePath, index: 0, turn: 0 })),
+      });
+      const pages = await Promise.all(sources.map(({ id }) => getPages(ctx.db, id)));
+      return {
+        filePath: to,
+        thumbPath: to,
+        pages: pages.flat().map((page) => ({ ...page, id: `new-${page.id}` })),
+      };
+    },
+  );
+  const kept = await share(ctx, merged, { pages: [1] });
+  expect(pdfText(kept)[0]).toContain("Scanned with Tipan");
+  expect(pdfInfo(kept, "-url")).toContain("app.tipan");
+
+  const file = await share(ctx, merged, { withoutFooter: true });
+  expect(pdfFaults(file)).toBe("");
+  expect(pdfText(file).map((text) => text.trim())).toEqual(["Form", ""]);
+  expect(insides(file)).not.toContain("app.tipan");
+  expect(pdfPixels(file, 2).share(inked, { x: 20, y: 20, w: 100, h: 100 })).toBe(1);
+});
