@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     paddingHorizontal: SPACE.xs,
     borderRadius: TARGET,
-    backgroundColor: FIXED.pill,
+    backgroundColor: FIXED.toast,
   },
 });

@@ -1,17 +1,19 @@
 // Turns a drag into the boxes of a highlight or an underline: the words from one end to the other,
 // or the dragged box itself where there are none.
 import type { LineMark } from "@/types/annotations";
-import type { Point, Rect } from "@/types/geometry";
+import type { Point, Rect, Rotation } from "@/types/geometry";
 import type { Line } from "@/types/text";
 
-import { distanceTo, grow, middleOf } from "../geometry/boxes";
+import { grow, middleOf, nearestIn } from "../geometry/boxes";
 import { boundsOf, overlapShare, unionOf } from "../geometry/rects";
 import { boxOf, onSameRow, spin } from "../text/lines";
 
-export type Snapped = Pick<LineMark, "rects" | "turn">;
+type Snapped = Pick<LineMark, "rects" | "turn">;
 
 interface PlacedWord {
   line: number;
+  turn: Rotation;
+  /** Turned back, so that its line runs left to right. */
   box: Rect;
 }
 
@@ -21,8 +23,17 @@ const BAND = 12;
 /** A line that is higher than this many of its tallest word runs at a slant. */
 const SLANT = 1.4;
 
+/** The row counts first: past the end of a short line, a finger still means that line. */
 function nearest(words: PlacedWord[], point: Point): PlacedWord {
-  return words.reduce((a, b) => (distanceTo(b.box, point) < distanceTo(a.box, point) ? b : a));
+  const gaps = words.map((word) => {
+    const finger = spin({ ...point, w: 0, h: 0 }, -word.turn);
+    const { x, y } = nearestIn(word.box, finger);
+    const offMiddle = Math.abs(middleOf(word.box).y - finger.y);
+    return { word, across: Math.abs(y - finger.y), along: Math.abs(x - finger.x), offMiddle };
+  });
+  return gaps.sort(
+    (a, b) => a.across - b.across || a.along - b.along || a.offMiddle - b.offMiddle,
+  )[0].word;
 }
 
 /** Negative when `a` is on a higher row than `b`, and zero on the same row. */
@@ -64,22 +75,19 @@ function bandsBetween(lines: Rect[][], ends: PlacedWord[]): Rect[] {
 /** Null when the drag comes within `reach` of no word. A tap is a drag of no length. */
 export function snapToWords(lines: Line[], from: Point, to: Point, reach: number): Snapped | null {
   const swept = grow(boundsOf([from, to]), reach);
-  const under = lines.flatMap(({ words }, line) =>
-    words.filter(({ box }) => overlapShare(box, swept) > 0).map(({ box }) => ({ line, box })),
+  const under = lines.flatMap(({ words, turn = 0 }, line) =>
+    words
+      .filter(({ box }) => overlapShare(box, swept) > 0)
+      .map(({ box }) => ({ line, turn, box: spin(box, -turn) })),
   );
   if (under.length === 0) return null;
 
   const start = nearest(under, from);
-  const turn = lines[start.line].turn ?? 0;
-  const alike = (line: Line) => (line.turn ?? 0) === turn;
-  const end = nearest(
-    under.filter(({ line }) => alike(lines[line])),
-    to,
-  );
-  const upright = (box: Rect) => spin(box, -turn);
+  const { turn } = start;
+  const alike = (other: { turn?: Rotation }) => (other.turn ?? 0) === turn;
   const bands = bandsBetween(
-    lines.map((line) => (alike(line) ? line.words.map(({ box }) => upright(box)) : [])),
-    [start, end].map(({ line, box }) => ({ line, box: upright(box) })),
+    lines.map((line) => (alike(line) ? line.words.map(({ box }) => spin(box, -turn)) : [])),
+    [start, nearest(under.filter(alike), to)],
   );
   return { rects: bands.map((band) => spin(band, turn)), turn };
 }
@@ -89,6 +97,6 @@ export function draggedBox(from: Point, to: Point): Snapped {
   return { rects: [unionOf([box, grow({ ...middleOf(box), w: 0, h: 0 }, BAND / 2)])] };
 }
 
-export function wholeLine({ words, turn }: Line): Snapped {
+export function wholeLine({ words, turn = 0 }: Line): Snapped {
   return { rects: [boxOf(words)], turn };
 }

@@ -75,12 +75,12 @@ function Thumbnails({ visit, onClose }: Props) {
               data={pages}
               numColumns={columns}
               initialScrollIndex={state.getState().page}
-              contentContainerStyle={{ paddingBottom }}
+              contentContainerStyle={{ paddingBottom, paddingHorizontal: SPACE.xs }}
               renderItem={({ item }) => (
                 <Thumbnail
                   visit={visit}
                   page={item}
-                  width={width / columns - SPACE.md}
+                  width={(width - SPACE.sm) / columns - SPACE.md}
                   onClose={onClose}
                 />
               )}

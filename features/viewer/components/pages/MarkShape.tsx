@@ -1,6 +1,6 @@
 // One mark in Skia, from the shapes that the export draws too. React's contexts do not reach into
 // a canvas, so the engine comes as a prop.
-import { Group, Path, Skia } from "@shopify/react-native-skia";
+import { Group, type PaintProps, Path, Skia } from "@shopify/react-native-skia";
 import { useEffect, useMemo, useState } from "react";
 
 import { HIGHLIGHT_OPACITY } from "@/constants/limits";
@@ -15,7 +15,7 @@ function usePath(data: string) {
 }
 
 /** One path, so that the colour is no deeper where two boxes overlap. */
-export function Boxes({ rects, ...paint }: { rects: Rect[]; color: string; opacity?: number }) {
+export function Boxes({ rects, ...paint }: PaintProps & { rects: Rect[] }) {
   const path = usePath(rects.map(({ x, y, w, h }) => `M${x} ${y}h${w}v${h}h${-w}z`).join(""));
   return <Path path={path} {...paint} />;
 }

@@ -35,6 +35,17 @@ function OnPage({ pose, slot, children }: { pose: Zoom["pose"]; slot: Slot; chil
   );
 }
 
+/** Outlined, so that a hit is not taken for one of the user's own highlights. */
+function HitBoxes({ rects, color, dp }: { rects: Rect[]; color: string; dp: number }) {
+  const boxes = rects.map((rect) => grow(rect, dp));
+  return (
+    <>
+      <Boxes rects={boxes} color={color} opacity={0.4} />
+      <Boxes rects={boxes} color={FIXED.currentMatch} style="stroke" strokeWidth={dp} />
+    </>
+  );
+}
+
 function DragBox({ around, dp }: { around: Rect; dp: number }) {
   const { x, y, w, h } = grow(around, BOX_MARGIN * dp);
   return (
@@ -61,6 +72,7 @@ export function Overlay({ column: { slots, zoom, mounted, resting } }: { column:
 
   function drawPage(index: number) {
     const marks = annotations.filter(({ pageId }) => pageId === pages[index].id);
+    const dp = 1 / (slots[index].scale * resting.scale);
     const chosen = marks.find(({ id }) => id === chosenId);
     const others = hits.flatMap((other) =>
       other.page === index && other !== hit ? other.rects : [],
@@ -70,13 +82,9 @@ export function Overlay({ column: { slots, zoom, mounted, resting } }: { column:
         {marks.map((mark) => (
           <MarkShape key={mark.id} mark={mark} engine={ctx.engine} />
         ))}
-        {others.length > 0 && <Boxes rects={others} color={FIXED.match} opacity={0.4} />}
-        {hit?.page === index && (
-          <Boxes rects={hit.rects} color={FIXED.currentMatch} opacity={0.5} />
-        )}
-        {chosen && (
-          <DragBox around={chosen.rects[0]} dp={1 / (slots[index].scale * resting.scale)} />
-        )}
+        <HitBoxes rects={others} color={FIXED.match} dp={dp} />
+        {hit?.page === index && <HitBoxes rects={hit.rects} color={FIXED.currentMatch} dp={dp} />}
+        {chosen && <DragBox around={chosen.rects[0]} dp={dp} />}
       </OnPage>
     );
   }

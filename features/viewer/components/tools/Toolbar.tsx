@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { exportDocument, shareDocuments } from "@/components/export";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
@@ -58,7 +59,7 @@ export function Toolbar() {
   const navigation = useNavigation();
   const visit = useVisit();
   const mode = useVisitState("mode");
-  const { document } = visit;
+  const { ctx, document } = visit;
   return (
     <View style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
       <View style={styles.column}>
@@ -76,6 +77,8 @@ export function Toolbar() {
             name="ocr"
             onPress={() => navigation.navigate("OcrResult", { documentId: document.id })}
           />
+          <ToolButton name="share" onPress={() => shareDocuments(ctx, [document.id])} />
+          <ToolButton name="export" onPress={() => exportDocument(ctx, document.id)} />
         </View>
       </View>
     </View>
