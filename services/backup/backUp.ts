@@ -54,14 +54,14 @@ async function gather(ctx: Context, scratch: string, document: Document, nth: nu
       contentBytes: line.length,
     });
   }
+  const hasThumbnail = await add(places.thumbnail, document.thumbPath);
   // Parsing drops the paths, and proves that a restore will accept the record.
   await files.write(
     `${scratch}/${places.record}`,
-    asLine(recordSchema.parse({ pdf, facts: document, pages })),
+    asLine(recordSchema.parse({ pdf, hasThumbnail, facts: document, pages })),
   );
 
   await add(pdf, document.filePath);
-  await add(places.thumbnail, document.thumbPath);
   for (const name of [places.record, places.contents]) await add(name, `${scratch}/${name}`);
   return entries;
 }

@@ -6,6 +6,8 @@ import { MAX_PDF_PAGES, MB } from "@/constants/limits";
 import { ROTATIONS } from "@/core/geometry/turns";
 import { nameProblem, patternProblem, tidyName } from "@/core/names";
 
+import { annotationSchema } from "../annotations";
+
 export const FORMAT = 1;
 
 export const MANIFEST = "tipan/backup.json";
@@ -28,6 +30,7 @@ const date = z.iso.datetime({ offset: true });
 const count = z.int().nonnegative();
 const name = z.string().refine((text) => tidyName(text) !== "" && nameProblem(text) === null);
 const language = z.enum(LANGUAGES);
+const [, , placedInk] = annotationSchema.options;
 
 /** What every release writes, so that a newer backup can be told from a foreign file. */
 export const stampSchema = z.object({ app: z.literal("tipan"), format: z.int().positive() });
@@ -52,6 +55,7 @@ export const manifestSchema = stampSchema.extend({
   documents: count,
   folders: z.array(z.object({ id: z.uuid(), name })),
   preferences: preferencesSchema,
+  signature: placedInk.omit({ id: true, pageId: true, createdAt: true }).nullable(),
 });
 
 const pageSchema = z.object({
@@ -69,6 +73,7 @@ const pageSchema = z.object({
 
 export const recordSchema = z.object({
   pdf: z.string(),
+  hasThumbnail: z.boolean(),
   facts: z.object({
     id: z.uuid(),
     name,

@@ -37,8 +37,7 @@ async function moveIn(
   const document = unpacked(ctx, scratch, nth);
   const [filePath, thumbPath] = [`${folder}/document.pdf`, `${folder}/thumbnail.jpg`];
   await files.move(document.pdf, filePath);
-  const thumbnail = `${scratch}/${places.thumbnail}`;
-  if ((await files.size(thumbnail)) !== null) await files.move(thumbnail, thumbPath);
+  if (record.hasThumbnail) await files.move(`${scratch}/${places.thumbnail}`, thumbPath);
 
   const pages: NewPage[] = [];
   for (const [index, page] of record.pages.entries()) {

@@ -104,7 +104,7 @@ export async function unpack(
     const record = await document.readRecord();
     await document.eachContent(record, pace);
     await take(record.pdf, document.pdf);
-    if (entries.has(root + places.thumbnail)) await take(places.thumbnail);
+    if (record.hasThumbnail) await take(places.thumbnail);
     for (const [index, page] of record.pages.entries()) {
       if (page.hasImage) await take(places.image(index));
     }
