@@ -1,5 +1,6 @@
 // A page's one reading as plain text: to show, to correct, to copy and to export.
 import { createPacer, Refusal } from "@/core/jobs";
+import { fileNameFor } from "@/core/names";
 import { layCorrection } from "@/core/text/correct";
 import { plainText } from "@/core/text/lines";
 import { bestReading, NO_TEXT } from "@/core/text/readings";
@@ -9,9 +10,8 @@ import type { Message } from "@/types/messages";
 import type { Context } from "../context";
 import type { Queries } from "../database";
 import { getPages } from "../library";
-import { pages } from "../library/tables";
-import { moveToOutbox, withScratch } from "../storage";
 import { readPageText, writePageText } from "./records";
+import { pages } from "../library/tables";
 
 export interface PlainPage {
   source: "layer" | "ocr" | "correction";
@@ -42,12 +42,16 @@ export async function plainDocument(db: Queries, documentId: string, job: Job = 
   return texts.filter(Boolean).join("\n\n\n");
 }
 
-/** Writes a .txt file that another app can read, and gives its path. */
-export function writeTextFile(ctx: Context, name: string, text: string): Promise<string> {
-  return withScratch(ctx, async (folder) => {
-    await ctx.files.write(`${folder}/text`, new TextEncoder().encode(`${text}\n`));
-    return moveToOutbox(ctx, `${folder}/text`, name, ".txt");
-  });
+export async function writeTextFile(
+  ctx: Context,
+  folder: string,
+  documentName: string,
+  text: string,
+) {
+  const fileName = fileNameFor(documentName, ".txt");
+  const path = `${folder}/${fileName}`;
+  await ctx.files.write(path, new TextEncoder().encode(`${text}\n`));
+  return { path, fileName, documentName, format: "text" } as const;
 }
 
 export function correctionProblem(typed: string): Message | null {

@@ -1,11 +1,12 @@
 // The ways in which text leaves the app: by the clipboard, and as a .txt file.
 import { setStringAsync } from "expo-clipboard";
 
-import { attempt, confirm, toast, withProgress } from "@/components/overlay";
-import { MIME } from "@/constants/files";
+import { handOver, outletsFor } from "@/components/export";
+import { attempt, confirm, showMenu, toast, withProgress } from "@/components/overlay";
 import { Refusal } from "@/core/jobs";
 import type { Context } from "@/services/context";
 import { i18n } from "@/services/language";
+import { withScratch } from "@/services/storage";
 import { plainDocument, writeTextFile } from "@/services/text";
 
 import type { DocumentText } from "../hooks/useDocumentText";
@@ -41,10 +42,25 @@ export async function copyDocument(ctx: Context, source: DocumentText): Promise<
   if (text) await copyText(text);
 }
 
+const ICONS = {
+  share: "share-variant-outline",
+  folder: "folder-outline",
+  downloads: "download-outline",
+} as const;
+
 export async function exportDocumentText(ctx: Context, source: DocumentText): Promise<void> {
   const text = await gather(ctx, source);
   if (!text) return;
-  await attempt(async () =>
-    ctx.device.sharing.send(await writeTextFile(ctx, source.document.name, text), MIME.text),
+  await showMenu(
+    i18n.t("text.export"),
+    [...outletsFor(ctx, "share"), ...outletsFor(ctx, "export")].map(({ outlet, label }) => ({
+      label,
+      icon: ICONS[outlet],
+      onPress: () =>
+        withScratch(ctx, async (folder) => {
+          const file = await writeTextFile(ctx, folder, source.document.name, text);
+          return handOver(ctx, outlet, [file], folder);
+        }),
+    })),
   );
 }
