@@ -53,3 +53,11 @@ export async function countDocuments(db: Queries, shelf: Shelf): Promise<number>
   );
   return count;
 }
+
+export async function anySigned(db: Queries, ids: string[]): Promise<boolean> {
+  const signed = await db.all(
+    "SELECT 1 FROM documents WHERE signed AND id IN (SELECT value FROM json_each(?)) LIMIT 1",
+    [JSON.stringify(ids)],
+  );
+  return signed.length > 0;
+}

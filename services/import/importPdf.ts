@@ -1,5 +1,5 @@
 // Brings a PDF into the library. The copy is kept byte for byte; its text is indexed afterwards.
-import { explain, Refusal, throwIfCancelled } from "@/core/jobs";
+import { Cancelled, explain, Refusal, throwIfCancelled } from "@/core/jobs";
 import { mendName } from "@/core/names";
 import type { OutsideFile } from "@/types/files";
 import type { Job } from "@/types/jobs";
@@ -74,5 +74,9 @@ export async function importPdf(
       })),
       alongside: (tx) => queueReading(tx, id, { ocr, languages: getSettings(ctx).defaultLangs }),
     };
+  }).catch((error: unknown) => {
+    // The worker may still hold the copy open, but the user need not wait for its turn.
+    if (error instanceof Cancelled) void ctx.engine.release();
+    throw error;
   });
 }

@@ -44,6 +44,9 @@ export async function withPdf<Result>(
   shelf.set(path, entry);
   try {
     return work(entry.pdf);
+  } catch (error) {
+    close(path);
+    throw error;
   } finally {
     // Only the library's files are sure never to be written again.
     if (!path.startsWith(`${FOLDERS.documents}/`)) close(path);

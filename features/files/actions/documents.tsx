@@ -1,6 +1,6 @@
 // What can be done to documents. Each asks what it must, does it, and says how it went.
 import { confirm, present, toast, withProgress } from "@/components/overlay";
-import { duplicateDocument, type Entry } from "@/services/catalogue";
+import { anySigned, duplicateDocument, type Entry } from "@/services/catalogue";
 import type { Context } from "@/services/context";
 import { i18n } from "@/services/language";
 import { deleteDocuments, getDocument } from "@/services/library";
@@ -29,6 +29,11 @@ export async function duplicate(reach: Reach, id: string): Promise<void> {
 
 export async function merge(reach: Reach, ids: string[]): Promise<void> {
   const { ctx } = reach;
+  if (await anySigned(ctx.db, ids)) {
+    const action = i18n.t("files.merge");
+    const text = i18n.t("pages.losesSignature");
+    if (!(await confirm({ title: i18n.t("pages.goOn"), text, action }))) return;
+  }
   const title = i18n.t("files.merging");
   const merged = await withProgress(ctx, { title }, (job) => mergeDocuments(ctx, ids, job));
   if (!merged) return;

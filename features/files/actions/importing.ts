@@ -32,7 +32,7 @@ async function takeInPdfs(
   return imported;
 }
 
-export async function pickAndImport(reach: Reach, folderId: string | null = null): Promise<void> {
+export async function pickAndImport(reach: Reach, folderId: string | null): Promise<void> {
   const files = await attempt(() => reach.ctx.device.pickers.pdfs());
   const imported = await takeInPdfs(reach.ctx, files ?? [], folderId);
   if (imported.length === 0) return;

@@ -10,18 +10,17 @@ import { SearchField } from "@/components/SearchField";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { FIXED, SPACE } from "@/constants/theme";
+import { useApp } from "@/hooks/useApp";
 import { useSetting } from "@/hooks/useSetting";
 import { changeSettings } from "@/services/settings";
 
-import { pickAndImport } from "../actions/importing";
-import { useReach } from "../hooks/useReach";
-import { useShelves } from "../hooks/useShelves";
+import { useImport } from "../hooks/useImport";
 import { browse, useBrowsing } from "../store/browsing";
 
 export function FilesHeader({ bare }: { bare: boolean }) {
   const { t } = useTranslation();
-  const reach = useReach();
-  const { folder } = useShelves();
+  const ctx = useApp();
+  const importPdfs = useImport();
   const query = useBrowsing((browsing) => browsing.query);
   const layout = useSetting("layout") === "list" ? "grid" : "list";
 
@@ -32,9 +31,9 @@ export function FilesHeader({ bare }: { bare: boolean }) {
         glass
         icon={layout === "grid" ? "view-grid-outline" : "view-agenda-outline"}
         label={t(`files.showAs.${layout}`)}
-        onPress={() => attempt(() => changeSettings(reach.ctx, { layout }))}
+        onPress={() => attempt(() => changeSettings(ctx, { layout }))}
       />
-      <Touchable onPress={() => pickAndImport(reach, folder?.id)} style={styles.import}>
+      <Touchable onPress={importPdfs} style={styles.import}>
         <Icon name="plus" size={20} color={FIXED.barActive} />
         <Text size={14} weight="semibold" color={FIXED.barActive} maxFontSizeMultiplier={1.3}>
           {t("import.action")}
@@ -47,7 +46,7 @@ export function FilesHeader({ bare }: { bare: boolean }) {
       <SearchField
         label={t("files.search.label")}
         value={query}
-        onChangeText={(typed) => browse(reach.ctx, { query: typed })}
+        onChangeText={(typed) => browse(ctx, { query: typed })}
       />
     </HeaderCard>
   );

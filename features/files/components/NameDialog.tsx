@@ -9,6 +9,7 @@ import { Text } from "@/components/Text";
 import { TextField } from "@/components/TextField";
 import { explain } from "@/core/jobs";
 import { nameProblem } from "@/core/names";
+import { useOneAtATime } from "@/hooks/useOneAtATime";
 import { useTheme } from "@/hooks/useTheme";
 import { say } from "@/services/language";
 import type { Message } from "@/types/messages";
@@ -26,7 +27,7 @@ export function NameDialog({ title, name, suggestion, onSave, onClose }: Props) 
   const { t } = useTranslation();
   const [typed, setTyped] = useState(name);
   const [failure, setFailure] = useState<Message | null>(null);
-  const [saving, setSaving] = useState(false);
+  const alone = useOneAtATime();
   const problem = nameProblem(typed) ?? failure;
   const { duration } = useTheme();
   const field = useRef<TextInput>(null);
@@ -42,11 +43,8 @@ export function NameDialog({ title, name, suggestion, onSave, onClose }: Props) 
     setFailure(null);
   }
 
-  async function save() {
-    if (saving) return;
-    setSaving(true);
-    await onSave(typed).catch((error: unknown) => setFailure(explain(error)));
-    setSaving(false);
+  function save() {
+    alone(() => onSave(typed).catch((error: unknown) => setFailure(explain(error))));
   }
 
   return (

@@ -8,6 +8,7 @@ import { IconButton } from "@/components/IconButton";
 import { attempt } from "@/components/overlay";
 import { Text } from "@/components/Text";
 import { GUTTER, SHADOWS, SPACE } from "@/constants/theme";
+import { useOneAtATime } from "@/hooks/useOneAtATime";
 import { useSetting } from "@/hooks/useSetting";
 import { useTheme } from "@/hooks/useTheme";
 import { listDocuments } from "@/services/catalogue";
@@ -23,6 +24,7 @@ export function SelectionBar({ view }: { view: Listed }) {
   const { colors } = useTheme();
   const reach = useReach();
   const { ctx } = reach;
+  const alone = useOneAtATime();
   const sortBy = useSetting("sortBy");
   const selected = useBrowsing((browsing) => browsing.selected);
   if (selected.length === 0) return null;
@@ -50,7 +52,7 @@ export function SelectionBar({ view }: { view: Listed }) {
       </View>
       <ActionTiles
         actions={selectionActions(reach, selected)}
-        onChoose={(action) => attempt(async () => action.onPress())}
+        onChoose={(action) => alone(() => attempt(async () => action.onPress()))}
       />
     </Card>
   );

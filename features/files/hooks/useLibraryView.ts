@@ -70,5 +70,5 @@ export function useLibraryView(): LibraryView {
   if (!listing.data) return { phase: "loading" };
   if (listing.data.nothingAtAll) return { phase: "empty" };
   if (searching && search.data) return { phase: "found", ...search.data, items: search.data.hits };
-  return { phase: "shelf", ...listing.data, showMore };
+  return { phase: "shelf", ...listing.data, id: listing.data.id + query, showMore };
 }

@@ -1,4 +1,5 @@
 // The home screen: the library, its search, and the way in for PDFs.
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -8,7 +9,6 @@ import { Screen } from "@/components/Screen";
 import { COLUMN } from "@/constants/theme";
 import { sayError } from "@/services/language";
 
-import { pickAndImport } from "../actions/importing";
 import { DocumentList } from "../components/DocumentList";
 import { DraftCard } from "../components/DraftCard";
 import { FilesHeader } from "../components/FilesHeader";
@@ -16,14 +16,15 @@ import { NothingListed } from "../components/NothingListed";
 import { SelectionBar } from "../components/SelectionBar";
 import { ShelfChips } from "../components/ShelfChips";
 import { Skeleton } from "../components/Skeleton";
+import { useImport } from "../hooks/useImport";
 import { type LibraryView, useLibraryView } from "../hooks/useLibraryView";
-import { useReach } from "../hooks/useReach";
 import { useWayBack } from "../hooks/useWayBack";
 
 function Library({ view, width }: { view: LibraryView; width: number }) {
   const { t } = useTranslation();
-  const reach = useReach();
-  const scan = () => reach.navigation.navigate("Tabs", { screen: "Scan" });
+  const navigation = useNavigation();
+  const importPdfs = useImport();
+  const scan = () => navigation.navigate("Tabs", { screen: "Scan" });
   switch (view.phase) {
     case "loading":
       return <Skeleton />;
@@ -45,7 +46,7 @@ function Library({ view, width }: { view: LibraryView; width: number }) {
           text={t("files.nothing.yet.text")}
           buttons={[
             { label: t("files.scan"), icon: "line-scan", onPress: scan },
-            { label: t("import.action"), icon: "plus", onPress: () => pickAndImport(reach) },
+            { label: t("import.action"), icon: "plus", onPress: importPdfs },
           ]}
         />
       );
