@@ -1,5 +1,6 @@
 import Sqlite from "better-sqlite3";
 
+import { unindexDocuments } from "@/services/database/unindex";
 import { deleteDocuments } from "@/services/library";
 import { excerptAt, searchDocument, searchLibrary } from "@/services/search";
 import { startApp, testDevice } from "@/test/support/device";
@@ -84,14 +85,19 @@ describe("in the library", () => {
     expect(hits.map(({ page }) => page)).toContain(1);
   });
 
-  test("a deleted document leaves no trace of its words in the database file", async () => {
+  test.each([1, 30])("deleting %d pages leaves no trace in the database file", async (pages) => {
     const sqlite = new Sqlite(":memory:");
     ctx = await startApp({ ...testDevice(), openDatabase: async () => nodeSql(sqlite) });
     await addTexts(ctx, "Kept", "ordinary words साधे शब्द");
-    const { id } = await addTexts(ctx, "Gone", withOcr("zqxjv गोपनीय", "wkqzz"));
+    const { id } = await addTexts(
+      ctx,
+      "Gone",
+      ...Array(pages).fill(withOcr("zqxjv गोपनीय", "wkqzz")),
+    );
     const traces = () => ["qxj", "kqz", "पनी"].filter((part) => sqlite.serialize().includes(part));
     expect([traces().length, await names("gopniya")]).toEqual([3, ["Gone"]]);
 
+    await ctx.db.transaction((tx) => unindexDocuments(tx, [id]));
     await deleteDocuments(ctx, [id]);
     expect([traces(), await names("gopniya"), await names("gone")]).toEqual([[], [], []]);
     expect(await names("shabd")).toEqual(["Kept"]);
