@@ -4,7 +4,6 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ComponentType, useState } from "react";
 
-import { Spinner } from "@/components/Spinner";
 import { backupScreens } from "@/features/backup";
 import { filesScreens, IncomingFiles } from "@/features/files";
 import { pagesScreens } from "@/features/pages";
@@ -21,12 +20,7 @@ import { TabBar } from "./TabBar";
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-const {
-  Files = Spinner,
-  Scan = Spinner,
-  Settings = Spinner,
-  ...stacked
-} = {
+const { Files, Scan, Settings, ...stacked } = {
   ...filesScreens,
   ...scanScreens,
   ...viewerScreens,
@@ -34,7 +28,7 @@ const {
   ...pagesScreens,
   ...settingsScreens,
   ...backupScreens,
-} as unknown as Record<string, ComponentType>;
+} satisfies Record<keyof TabRoutes | Exclude<keyof StackRoutes, "Tabs">, unknown>;
 
 function Tabs() {
   return (
@@ -70,7 +64,11 @@ export function Navigation() {
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.entries(stacked).map(([name, component]) => (
-          <Stack.Screen key={name} name={name as keyof StackRoutes} component={component} />
+          <Stack.Screen
+            key={name}
+            name={name as keyof StackRoutes}
+            component={component as ComponentType}
+          />
         ))}
       </Stack.Navigator>
       {ready && <IncomingFiles />}

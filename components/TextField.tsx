@@ -14,7 +14,7 @@ interface Props extends Omit<InputProps, "onFocus" | "onBlur"> {
 
 export function TextField({ problem, hint, style, ...input }: Props) {
   const { colors } = useTheme();
-  const [focused, setFocused] = useState(false);
+  const [focused, setFocused] = useState(input.autoFocus);
   const calmEdge = focused ? colors.primary : colors.outline;
   const note = problem ?? hint;
   return (

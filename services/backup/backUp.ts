@@ -8,7 +8,7 @@ import type { Document } from "@/types/library";
 
 import { type NewEntry, writeZip } from "../archive";
 import type { Context } from "../context";
-import { getDocument, getPages } from "../library";
+import { documentIds, getDocument, getPages } from "../library";
 import { readPageContent } from "../pageContent";
 import { changeSettings } from "../settings";
 import { withScratch } from "../storage";
@@ -79,9 +79,7 @@ export function backUp(
     const leftOut = [];
     let documents = 0;
 
-    for (const { id } of await ctx.db.all<{ id: string }>(
-      "SELECT id FROM documents ORDER BY rowid",
-    )) {
+    for (const id of await documentIds(ctx.db)) {
       const document = await getDocument(ctx.db, id);
       if ((await ctx.files.size(document.filePath)) === null) leftOut.push(document.name);
       else

@@ -18,7 +18,10 @@ export async function readSurroundings({ db }: Context): Promise<Surroundings> {
 }
 
 /** Gives, for each of the backup's folder ids, the folder here: the same one, or its namesake. */
-export async function restoreSurroundings(ctx: Context, { folders, preferences, signature }: Surroundings) {
+export async function restoreSurroundings(
+  ctx: Context,
+  { folders, preferences, signature }: Surroundings,
+) {
   const folderIds = new Map<string | null, string>();
   await ctx.db.transaction(async (tx) => {
     if (signature && !(await keptSignature(tx))) await keepSignature(tx, signature);

@@ -1,4 +1,4 @@
-export { getDocument, getPages, storageUsed, updateDocument } from "./records";
+export { documentIds, getDocument, getPages, storageUsed, updateDocument } from "./records";
 export { deleteAllDocuments, deleteDocuments } from "./remove";
 export {
   addDocument,

@@ -12,6 +12,12 @@ export async function getDocument(db: Queries, id: string): Promise<Document> {
   return document;
 }
 
+/** In the order in which they were added. */
+export async function documentIds(db: Queries): Promise<string[]> {
+  const rows = await db.all<{ id: string }>("SELECT id FROM documents ORDER BY rowid");
+  return rows.map(({ id }) => id);
+}
+
 export function getPages(db: Queries, documentId: string): Promise<Page[]> {
   return pages.select(db, 'WHERE documentId = ? ORDER BY "index"', [documentId]);
 }

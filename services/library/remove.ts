@@ -1,12 +1,20 @@
 // Deletes documents. Their pages, text, index rows and annotations go by cascade.
 import type { Context } from "../context";
 import type { Queries } from "../database";
+import { documentIds } from "./records";
+import { unindexDocuments } from "../database/unindex";
 import { clearCopies, commitAndDrop } from "../storage";
 import { folderOf } from "./store";
 
-async function remove(ctx: Context, deleteRows: (tx: Queries) => Promise<{ filePath: string }[]>) {
+async function remove(ctx: Context, pick: (tx: Queries) => Promise<string[]>): Promise<void> {
   await commitAndDrop(ctx, async (tx, drop) => {
-    for (const document of await deleteRows(tx)) drop(folderOf(document));
+    const ids = await pick(tx);
+    await unindexDocuments(tx, ids);
+    const gone = await tx.all<{ filePath: string }>(
+      "DELETE FROM documents WHERE id IN (SELECT value FROM json_each(?)) RETURNING filePath",
+      [JSON.stringify(ids)],
+    );
+    for (const document of gone) drop(folderOf(document));
   });
   await clearCopies(ctx);
   // The worker may hold one of the files open, but the user need not wait for its turn.
@@ -14,18 +22,13 @@ async function remove(ctx: Context, deleteRows: (tx: Queries) => Promise<{ fileP
 }
 
 export function deleteDocuments(ctx: Context, ids: string[]): Promise<void> {
-  return remove(ctx, (tx) =>
-    tx.all(
-      "DELETE FROM documents WHERE id IN (SELECT value FROM json_each(?)) RETURNING filePath",
-      [JSON.stringify(ids)],
-    ),
-  );
+  return remove(ctx, async () => ids);
 }
 
 /** Folders go too, since their names say what was kept in them. */
 export function deleteAllDocuments(ctx: Context): Promise<void> {
   return remove(ctx, async (tx) => {
     await tx.run("DELETE FROM folders");
-    return tx.all("DELETE FROM documents RETURNING filePath");
+    return documentIds(tx);
   });
 }

@@ -1,5 +1,6 @@
 // The journal that keeps files and rows in step. A path is listed while no row points at it:
 // from before it is written until its commit, and from its replacement until it is removed.
+import { createPacer } from "@/core/jobs";
 import type { Sql } from "@/types/sql";
 
 import type { Context } from "../context";
@@ -20,7 +21,8 @@ function unlist(db: Queries, paths: string[]) {
 async function sweep({ db, files }: Context, paths: string[]): Promise<void> {
   if (paths.length === 0) return;
   try {
-    for (const path of paths) await files.remove(path);
+    const pace = createPacer();
+    for (const path of paths) await files.remove(path).then(pace);
     await unlist(db, paths);
   } catch {
     // They stay listed, and the next start-up removes them.

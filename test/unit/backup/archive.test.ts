@@ -16,7 +16,11 @@ test.each([
 ])("a file that holds %s comes back whole", async (_, bytes) => {
   const ctx = await startApp();
   await ctx.files.write("in", bytes);
-  await writeZip(ctx, "all.zip", ["first", "पावती"].map((name) => ({ name, path: "in" })));
+  await writeZip(
+    ctx,
+    "all.zip",
+    ["first", "पावती"].map((name) => ({ name, path: "in" })),
+  );
   expect((await extracted(ctx, "पावती")).equals(bytes)).toBe(true);
 });
 

@@ -54,13 +54,20 @@ test("the library comes back equal on an empty install, and a second run doubles
 
 test("a backup that was unpacked and zipped again on a computer restores the same", async () => {
   const ctx = await startApp();
-  await restoreFrom(ctx, zipSync({ "Tipan backup": { ...unzipSync(archive), ".DS_Store": strToU8("x") } }));
+  await restoreFrom(
+    ctx,
+    zipSync({ "Tipan backup": { ...unzipSync(archive), ".DS_Store": strToU8("x") } }),
+  );
   expect(await describeLibrary(ctx)).toEqual(library);
 });
 
 test("a restore overwrites no document, folder or setting", async () => {
   const ctx = await startApp();
-  await renameDocument(ctx, (await importPdf(ctx, sample("Scanned notice.pdf"), { ocr: false })).id, "Office papers");
+  await renameDocument(
+    ctx,
+    (await importPdf(ctx, sample("Scanned notice.pdf"), { ocr: false })).id,
+    "Office papers",
+  );
   await saveFolder(ctx, "BILLS");
   await changeSettings(ctx, { theme: "light" });
   await restoreFrom(ctx, archive);
@@ -78,26 +85,48 @@ test.each([
   ["empty", () => new Uint8Array(), "isn't a Tipan backup"],
   ["a PDF", () => unzipSync(archive)["Documents/Office papers.pdf"], "isn't a Tipan backup"],
   ["another ZIP", () => zipSync({ "notes.txt": strToU8("Hello") }), "isn't a Tipan backup"],
-  ["newer", () => edited("tipan/backup.json", () => ({ app: "tipan", format: 2 })), "newer version"],
+  [
+    "newer",
+    () => edited("tipan/backup.json", () => ({ app: "tipan", format: 2 })),
+    "newer version",
+  ],
   ["reaching outside", () => repacked({ "../../tipan.db": strToU8("x") }), "outside the backup"],
-  ["swollen", () => repacked({ "tipan/2/thumbnail.jpg": new Uint8Array(8e6) }), "larger than it should be"],
-  ["short of its last PDF", () => edited("tipan/2/document.json", (record) => ({ ...record, pdf: "none" })), "is damaged"],
-])("an archive that is %s is refused with the cause, and changes nothing", async (_, make, cause) => {
-  expect(await restoreFrom(untouched, make()).catch(sayError)).toContain(cause);
-  expect(await describeLibrary(untouched)).toEqual(EMPTY);
-  expect(await untouched.files.list(".")).toEqual([]);
-});
+  [
+    "swollen",
+    () => repacked({ "tipan/2/thumbnail.jpg": new Uint8Array(8e6) }),
+    "larger than it should be",
+  ],
+  [
+    "short of its last PDF",
+    () => edited("tipan/2/document.json", (record) => ({ ...record, pdf: "none" })),
+    "is damaged",
+  ],
+])(
+  "an archive that is %s is refused with the cause, and changes nothing",
+  async (_, make, cause) => {
+    expect(await restoreFrom(untouched, make()).catch(sayError)).toContain(cause);
+    expect(await describeLibrary(untouched)).toEqual(EMPTY);
+    expect(await untouched.files.list(".")).toEqual([]);
+  },
+);
 
 test("a changed byte anywhere gives the same library, or a named refusal and no change", async () => {
   const anywhere = fc.nat(archive.length - 1);
   const inDirectory = fc.integer({ min: archive.length - 900, max: archive.length - 1 });
   await fc.assert(
-    fc.asyncProperty(fc.oneof(anywhere, inDirectory), fc.integer({ min: 1, max: 255 }), async (at, flip) => {
-      const ctx = await startApp();
-      const refusal = await restoreFrom(ctx, archive.with(at, archive[at] ^ flip)).then(() => null, sayError);
-      expect(refusal).not.toBe(sayError(new Error()));
-      expect(await describeLibrary(ctx)).toEqual(refusal ? EMPTY : library);
-    }),
+    fc.asyncProperty(
+      fc.oneof(anywhere, inDirectory),
+      fc.integer({ min: 1, max: 255 }),
+      async (at, flip) => {
+        const ctx = await startApp();
+        const refusal = await restoreFrom(ctx, archive.with(at, archive[at] ^ flip)).then(
+          () => null,
+          sayError,
+        );
+        expect(refusal).not.toBe(sayError(new Error()));
+        expect(await describeLibrary(ctx)).toEqual(refusal ? EMPTY : library);
+      },
+    ),
     { numRuns: 60 },
   );
 });
@@ -120,7 +149,9 @@ test("long names that are alike once cut both survive, and a document with no fi
   await restoreFrom(ctx, archive);
   await renameDocument(ctx, made.scan.id, `${"क".repeat(110)} 1`);
   await renameDocument(ctx, made.imported.id, `${"क".repeat(110)} 2`);
-  await ctx.files.remove((await importPdf(ctx, sample("Scanned notice.pdf"), { ocr: false })).filePath);
+  await ctx.files.remove(
+    (await importPdf(ctx, sample("Scanned notice.pdf"), { ocr: false })).filePath,
+  );
 
   expect((await backUpAll(ctx)).leftOut).toEqual(["Scanned notice"]);
   expect(await restoreFrom(await startApp(), lastSent(ctx))).toEqual({ added: 2, present: 0 });
