@@ -3,33 +3,24 @@
 /** Sides are in pixels, on the page's longer side. */
 export interface Encoding {
   maskSide: number;
-  /** For the JPEG under a mask, when only tints and rules are left for it. */
-  groundSide: number;
-  /** For that JPEG when a picture or faint writing is left. */
-  detailSide: number;
-  /** For a page that is one JPEG. */
+  /** For a JPEG with writing to carry. */
   plainSide: number;
+  /** For the JPEG under a mask, when it holds a picture or a pattern. */
+  detailSide: number;
+  /** For that JPEG when only tints and rules are left. */
+  groundSide: number;
   /** JPEG's, from 0 to 1. */
   quality: number;
-  /** With more faint writing than this share of its strong writing, a page is one JPEG. */
-  faintShare: number;
 }
 
 export const ENCODINGS: Encoding[] = [
-  [3000, 900, 1600, 2200, 0.6, 0.05],
-  [2600, 800, 1300, 1900, 0.5, 0.05],
-  [2300, 700, 1100, 1650, 0.42, 0.1],
-  [2050, 600, 950, 1450, 0.36, 0.1],
-  [1800, 520, 850, 1300, 0.3, 0.2],
-  [1600, 440, 750, 1150, 0.25, 0.2],
-  [1400, 380, 650, 1000, 0.2, 0.2],
-].map(([maskSide, groundSide, detailSide, plainSide, quality, faintShare]) => ({
-  maskSide,
-  groundSide,
-  detailSide,
-  plainSide,
-  quality,
-  faintShare,
-}));
+  { maskSide: 3000, plainSide: 2200, detailSide: 1600, groundSide: 900, quality: 0.6 },
+  { maskSide: 2600, plainSide: 1900, detailSide: 1350, groundSide: 800, quality: 0.5 },
+  { maskSide: 2300, plainSide: 1650, detailSide: 1150, groundSide: 700, quality: 0.42 },
+  { maskSide: 2050, plainSide: 1450, detailSide: 1000, groundSide: 600, quality: 0.36 },
+  { maskSide: 1800, plainSide: 1300, detailSide: 900, groundSide: 520, quality: 0.3 },
+  { maskSide: 1600, plainSide: 1150, detailSide: 820, groundSide: 440, quality: 0.25 },
+  { maskSide: 1400, plainSide: 1000, detailSide: 750, groundSide: 380, quality: 0.2 },
+];
 
 export const SMALLEST_LEVEL = ENCODINGS.length - 1;

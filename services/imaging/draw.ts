@@ -49,7 +49,8 @@ function drawPhoto(
   const shaders = [sample(photo, fromCopy, TileMode.Decal, mipmaps)];
   if (recipe.filter !== "original") {
     shaders.push(sample(light.image, layout.fromCover(sizeOf(light.image)), TileMode.Clamp));
-    const uniforms = [light.ink, recipe.threshold / THRESHOLD.max];
+    // Half a level lower, so that rounding cannot blacken what is exactly at the threshold.
+    const uniforms = [1 / (1 - light.ink), (recipe.threshold - 0.5) / THRESHOLD.max];
     shaders.push(effectOf(recipe.filter).makeShaderWithChildren(uniforms, [...shaders]));
   }
 

@@ -9,20 +9,33 @@ import { encodeG4 } from "./g4";
 import { isBlank, liftInk } from "./ground";
 import { sortInks } from "./inks";
 import { cutMask } from "./mask";
-import { surveyPage } from "./survey";
+import { type Survey, surveyPage } from "./survey";
 
-/** A small page is enlarged this much for its mask, so that its letters keep their curves. */
+/** Below this share of `plainSide`, strokes are a pixel wide and need their greys to be read. */
+const TOO_SMALL = 0.7;
+
+/** A smallish page is enlarged this much for its mask, so that its letters keep their curves. */
 const ENLARGING = 1.5;
 
 /** A page with more inks than this is a picture. Each also costs a reader time to draw. */
 const MOST_INKS = 8;
 
-/** Cells of detail, about a word's worth, for which the ground is kept sharp. */
+/** With more faint writing than this to its strong writing, a masked page would look patchy. */
+const MOST_FAINT = 0.4;
+
+/** In cells. Less than this is a speck. */
+const A_LETTER = 6;
 const A_WORD = 40;
 
 export interface Layers {
   ground: (Size & { bytes: Uint8Array }) | null;
   inks: (Size & { bytes: Uint8Array; color: string })[];
+}
+
+/** The more that the mask leaves to the ground, the sharper the ground is kept. */
+function groundSideFor({ counts }: Survey, encoding: Encoding): number {
+  if (counts.faint > A_WORD) return encoding.plainSide;
+  return counts.detail > A_LETTER ? encoding.detailSide : encoding.groundSide;
 }
 
 export async function encodePlain(
@@ -37,14 +50,15 @@ export async function encodePlain(
 }
 
 export async function encodeLayers(page: ImageBitmap, encoding: Encoding): Promise<Layers> {
+  if (longerSide(page) < TOO_SMALL * encoding.plainSide) return encodePlain(page, encoding);
   const size = scaleTo(page, Math.min(encoding.maskSide, ENLARGING * longerSide(page)));
   const pixels = readPixels(page, size);
   const survey = surveyPage(pixels);
-  const { strong, faint, detail } = survey.counts;
-  if (faint > encoding.faintShare * strong) return encodePlain(page, encoding);
+  const { strong, faint } = survey.counts;
+  if (faint > MOST_FAINT * strong) return encodePlain(page, encoding);
 
   const mask = cutMask(survey, size);
-  const groundSize = shrinkTo(page, detail > A_WORD ? encoding.detailSide : encoding.groundSide);
+  const groundSize = shrinkTo(page, groundSideFor(survey, encoding));
   const under = liftInk(readPixels(page, groundSize), mask, size);
   const colours = sortInks(pixels, mask, survey, under);
   if (colours.length > MOST_INKS) return encodePlain(page, encoding);

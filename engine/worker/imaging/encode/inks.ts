@@ -1,7 +1,8 @@
 // Sorts the mask's pixels into the few inks of the page, so that a blue stamp stays blue.
 import { hexOf } from "@/core/format/colour";
+import { clamp } from "@/core/geometry/rects";
 
-import { blur, erode, type Plane, type Planes, sharesOf } from "../planes";
+import { blur, erode, luma, type Plane, type Planes, quantile, sharesOf } from "../planes";
 import { groupAlike } from "./groups";
 import type { Survey } from "./survey";
 
@@ -12,7 +13,13 @@ const DEPTH_WEIGHT = 0.45;
 const CORE = 32;
 
 /** Even the core of a thin stroke is paler than its ink. This gamma gives that back. */
-const DEEPENING = 1.3;
+const DEEPENING = 1.15;
+
+/** An ink that takes this much of every colour is grey, whatever tint has bled into it. */
+const GREY = 0.88;
+
+/** One colour serves all of an ink's cells, and must stand out on the darkest ground among them. */
+const LEAST_CONTRAST = 70;
 
 /** For each cell: the sums of red, green and blue over the core of its ink, and their count. */
 function sumCores({ data, width, height }: ImageData, mask: Plane, { greys, cells }: Survey) {
@@ -31,6 +38,12 @@ function sumCores({ data, width, height }: ImageData, mask: Plane, { greys, cell
     }
   }
   return { sums, inked: [...used.keys()].filter((cell) => used[cell]) };
+}
+
+function inkColour(seen: number[], darkestPaper: number): string {
+  const [red, green, blue] = seen.map((value) => 255 * (value / 255) ** DEEPENING);
+  const dimming = clamp((darkestPaper - LEAST_CONTRAST) / (luma(red, green, blue) + 1), 0, 1);
+  return hexOf([red, green, blue].map((value) => dimming * value));
 }
 
 /** Numbers the mask's pixels by their ink, from 1, and gives the inks' colours. */
@@ -52,10 +65,10 @@ export function sortInks(pixels: ImageData, mask: Plane, survey: Survey, ground:
     const depth = Math.max(...taken);
     return [...taken.map((share) => share / depth), DEPTH_WEIGHT * depth];
   });
-  const groups = groupAlike(looks).map((group) => group.map((index) => inked[index]));
+  const groups = groupAlike(looks);
 
   const numbers = new Uint8Array(sums[3].length);
-  groups.forEach((group, index) => group.forEach((cell) => (numbers[cell] = index + 1)));
+  groups.forEach((group, index) => group.forEach((at) => (numbers[inked[at]] = index + 1)));
   for (let y = 0, at = 0; y < pixels.height && groups.length > 1; y++) {
     for (let x = 0, row = Math.floor(y / cells.side) * cells.width; x < pixels.width; x++, at++) {
       if (mask[at]) mask[at] = numbers[row + Math.floor(x / cells.side)];
@@ -63,9 +76,14 @@ export function sortInks(pixels: ImageData, mask: Plane, survey: Survey, ground:
   }
 
   return groups.map((group) => {
-    const [red, green, blue, weight] = sums.map((sum) =>
-      group.reduce((all, cell) => all + sum[cell], 0),
+    const total = (value: (at: number) => number) => group.reduce((sum, at) => sum + value(at), 0);
+    const [red, green, blue, weight] = sums.map((sum) => total((at) => sum[inked[at]]));
+    const seen = [red, green, blue].map((sum) => sum / weight);
+    const isGrey = seen.every((_, c) => total((at) => looks[at][c]) > GREY * group.length);
+    const darkestPaper = quantile(
+      group.map((at) => survey.paper[inked[at]]),
+      0.002,
     );
-    return hexOf([red, green, blue].map((total) => 255 * (total / weight / 255) ** DEEPENING));
+    return inkColour(isGrey ? seen.map(() => Math.min(...seen)) : seen, darkestPaper);
   });
 }

@@ -7,7 +7,7 @@ import { longerSide, shrinkTo } from "@/core/geometry/sizes";
 import type { Lighting } from "@/types/calls/imaging";
 import type { Quad } from "@/types/geometry";
 
-import { close, inCells, interleave, quantile, shrink } from "../planes";
+import { close, inCells, interleave, type Plane, quantile, shrink } from "../planes";
 import { estimateLight } from "./estimate";
 import { flatten } from "./flatten";
 
@@ -23,6 +23,12 @@ const WRITING_RADIUS = 4;
 /** A cell this much darker than its ground has writing in it. */
 const WRITTEN = 0.92;
 
+/** Even dense print touches less than this share of a page's pixels. */
+const ABOVE_WRITING = 0.6;
+
+/** The grain of the roughest paper is this dark. */
+const ROUGHEST = 0.88;
+
 /** Brightening more than eight times would only show grain. */
 const DIMMEST = 32;
 
@@ -32,12 +38,24 @@ const INK = { darkest: 0.15, faintest: 0.5 };
 /** The darkest cells of a page are about this full of ink. */
 const INK_COVER = 0.5;
 
+/** Wiping out the writing leaves the peaks of the paper's grain. This gives its middle, over them. */
+function grainLevel(plane: Plane, wiped: Plane): number {
+  const shares: number[] = [];
+  for (let at = 0; at < plane.length; at += 17)
+    if (wiped[at] > 0) shares.push(plane[at] / wiped[at]);
+  return shares.length > 0 ? Math.max(ROUGHEST, quantile(shares, ABOVE_WRITING)) : 1;
+}
+
 export function measureLight(photo: ImageBitmap, corners: Quad): Lighting {
   const page = trueSize(corners, photo);
   const size = shrinkTo(page, longerSide(page) * Math.sqrt(COPY_PIXELS / page.width / page.height));
   const grid = inCells(size, CELL);
   const copy = flatten(photo, corners, size).channels;
-  const channels = copy.map((plane) => shrink(close(plane, size, WRITING_RADIUS), size, grid));
+  const channels = copy.map((plane) => {
+    const wiped = close(plane, size, WRITING_RADIUS);
+    const level = grainLevel(plane, wiped);
+    return shrink(wiped, size, grid).map((value) => level * value);
+  });
   const shades = shrink(copy[1], size, grid).map((green, at) => green / channels[1][at]);
   const written = new Uint8Array(shades.map((shade) => Number(shade < WRITTEN)));
 
