@@ -6,13 +6,14 @@ import { useStore } from "zustand";
 import { FlatHeader } from "@/components/FlatHeader";
 import { Footer } from "@/components/Footer";
 import { IconButton } from "@/components/IconButton";
-import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { useDraftPage, useDraftPages } from "@/hooks/useDraft";
 import type { ScreenProps } from "@/types/routes";
 
 import { BrushOptions } from "../components/edit/BrushOptions";
+import { Easel } from "../components/edit/Easel";
 import { FilterOptions } from "../components/edit/FilterOptions";
+import { PageGone } from "../components/edit/PageGone";
 import { Pager } from "../components/edit/Pager";
 import { PageStage } from "../components/edit/PageStage";
 import { ToolPanel } from "../components/edit/ToolPanel";
@@ -31,19 +32,7 @@ export function SmartEditScreen({ navigation, route }: ScreenProps<"SmartEdit">)
   const page = useDraftPage(pageId);
   const pageIds = useDraftPages(page?.documentId).map(({ id }) => id);
 
-  if (!page) {
-    return (
-      <Screen>
-        <FlatHeader title={t("edit.title")} onBack={cancel} />
-        <Notice
-          icon="file-hidden"
-          title={t("edit.goneTitle")}
-          text={t("edit.goneText")}
-          buttons={[{ label: t("common.close"), onPress: cancel }]}
-        />
-      </Screen>
-    );
-  }
+  if (!page) return <PageGone title={t("edit.title")} onClose={cancel} />;
 
   const index = pageIds.indexOf(pageId);
   const recipe = { ...page.recipe, ...edits[pageId], ...trial };
@@ -75,14 +64,22 @@ export function SmartEditScreen({ navigation, route }: ScreenProps<"SmartEdit">)
           </>
         }
       />
-      <PageStage
-        page={page}
-        recipe={recipe}
-        tools={tools}
-        pager={<Pager index={index} count={pageIds.length} onTurn={(to) => turnTo(pageIds[to])} />}
-        onStrokes={(strokes) => change({ strokes })}
-        onColour={(color) => adjust({ color, tool: "brush" })}
-      />
+      <PageStage page={page}>
+        {(scene, frame) => (
+          <Easel
+            key={recipe.rotation}
+            scene={scene}
+            frame={frame}
+            recipe={recipe}
+            tools={tools}
+            pager={
+              <Pager index={index} count={pageIds.length} onTurn={(to) => turnTo(pageIds[to])} />
+            }
+            onStrokes={(strokes) => change({ strokes })}
+            onColour={(color) => adjust({ color, tool: "brush" })}
+          />
+        )}
+      </PageStage>
       <ToolPanel tool={tools.tool} onTool={(tool) => adjust({ tool })}>
         {tools.tool === "filter" ? (
           <FilterOptions recipe={recipe} pageIds={pageIds} change={change} tryOut={tryOut} />

@@ -12,8 +12,9 @@ const DEPTH_WEIGHT = 0.45;
 /** Of a cell's ink, what is within this of its darkest pixel shows the ink's own colour. */
 const CORE = 32;
 
-/** Even the core of a thin stroke is paler than its ink. This gamma gives that back. */
+/** A thin stroke is paler than its ink, and JPEG bleeds its colour away. These give both back. */
 const DEEPENING = 1.15;
+const RICHENING = 1.3;
 
 /** An ink that takes this much of every colour is grey, whatever tint has bled into it. */
 const GREY = 0.88;
@@ -41,7 +42,10 @@ function sumCores({ data, width, height }: ImageData, mask: Plane, { greys, cell
 }
 
 function inkColour(seen: number[], darkestPaper: number): string {
-  const [red, green, blue] = seen.map((value) => 255 * (value / 255) ** DEEPENING);
+  const grey = luma(seen[0], seen[1], seen[2]);
+  const [red, green, blue] = seen
+    .map((value) => clamp(grey + RICHENING * (value - grey), 0, 255))
+    .map((value) => 255 * (value / 255) ** DEEPENING);
   const dimming = clamp((darkestPaper - LEAST_CONTRAST) / (luma(red, green, blue) + 1), 0, 1);
   return hexOf([red, green, blue].map((value) => dimming * value));
 }

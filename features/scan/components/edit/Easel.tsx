@@ -16,7 +16,9 @@ import { BrushRing } from "./BrushRing";
 import { useBrush } from "../../hooks/edit/useBrush";
 import type { Tools } from "../../store/edit/tools";
 
-export interface EaselProps {
+interface Props {
+  scene: Scene;
+  frame: Size;
   recipe: Recipe;
   tools: Tools;
   /** Goes between the zoom buttons. */
@@ -25,15 +27,7 @@ export interface EaselProps {
   onColour(color: string): void;
 }
 
-export function Easel({
-  scene,
-  frame,
-  recipe,
-  tools,
-  pager,
-  onStrokes,
-  onColour,
-}: EaselProps & { scene: Scene; frame: Size }) {
+export function Easel({ scene, frame, recipe, tools, pager, onStrokes, onColour }: Props) {
   const { t } = useTranslation();
   const [scale, setScale] = useState(1);
   const layout = layOut(scene.photoSize, recipe);

@@ -1,17 +1,24 @@
-// The middle of Smart Edit: the page, or why it is not there yet.
+// The middle of an editing screen: the page, or why it is not there yet.
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/components/Notice";
 import { Spinner } from "@/components/Spinner";
 import { Desk } from "@/components/zoom";
 import { FIXED } from "@/constants/theme";
+import type { Scene } from "@/services/imaging";
 import { sayError } from "@/services/language";
 import type { DraftPage } from "@/types/draft";
+import type { Size } from "@/types/geometry";
 
-import { Easel, type EaselProps } from "./Easel";
 import { useScene } from "../../hooks/edit/useScene";
 
-export function PageStage({ page, ...easel }: EaselProps & { page: DraftPage }) {
+interface Props {
+  page: DraftPage;
+  children(scene: Scene, frame: Size): ReactNode;
+}
+
+export function PageStage({ page, children }: Props) {
   const { t } = useTranslation();
   const state = useScene(page);
 
@@ -29,11 +36,7 @@ export function PageStage({ page, ...easel }: EaselProps & { page: DraftPage }) 
   return (
     <Desk>
       {(frame) =>
-        state.status === "ready" ? (
-          <Easel key={easel.recipe.rotation} scene={state.scene} frame={frame} {...easel} />
-        ) : (
-          <Spinner color={FIXED.white} />
-        )
+        state.status === "ready" ? children(state.scene, frame) : <Spinner color={FIXED.white} />
       }
     </Desk>
   );

@@ -1,4 +1,4 @@
-// The ways out of Smart Edit. Going back asks first if that would throw changes away.
+// The ways out of an editing screen. Going back asks first if that would throw changes away.
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useLayoutEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,10 +7,10 @@ import { attempt, confirm } from "@/components/overlay";
 import { useApp } from "@/hooks/useApp";
 import { useBackButton } from "@/hooks/useBackButton";
 import { changeRecipe } from "@/services/draft";
+import type { Recipe } from "@/types/recipe";
 
-import type { History } from "../../store/edit/history";
-
-export function useLeaving(edits: History["edits"]) {
+/** `edits` are by page id. */
+export function useLeaving(edits: Record<string, Partial<Recipe>>) {
   const { t } = useTranslation();
   const ctx = useApp();
   const navigation = useNavigation();
