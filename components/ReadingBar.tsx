@@ -25,7 +25,7 @@ interface Props {
 
 export function ReadingBar({ documentId, bottom = 12 }: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, dark } = useTheme();
   const ctx = useApp();
   const reading = useReading(documentId);
   const [closed, setClosed] = useState(false);
@@ -39,7 +39,7 @@ export function ReadingBar({ documentId, bottom = 12 }: Props) {
   const act = running ? stopReading : continueReading;
   return (
     <View style={[styles.place, { bottom }]}>
-      <Card style={[styles.bar, { borderColor: colors.border }]}>
+      <Card style={[styles.bar, { borderColor: dark ? colors.outline : colors.border }]}>
         <View style={styles.words}>
           <Text size={14} weight="semibold" aria-live="polite">
             {t(running ? "text.reading" : "text.stopped")}

@@ -8,8 +8,8 @@ import { addTurn, turnRect } from "../geometry/turns";
 /** Two boxes that share more than this are at one place. Neighbouring lines share less. */
 const SAME_PLACE = 0.5;
 
-/** In line heights. Lines of one paragraph lie closer than this, even at one-and-a-half spacing. */
-const PARAGRAPH_GAP = 1.1;
+/** A paragraph ends at a gap of this many line heights, or a step this much longer than usual. */
+const PARAGRAPH = { gap: 1.5, step: 1.4 };
 
 export const wordsOf = <Item extends Line>(lines: Item[]): Item["words"][number][] =>
   lines.flatMap((line) => line.words);
@@ -30,11 +30,23 @@ export function coverOf(lines: Line[]): (word: Word) => boolean {
 export const spin = (box: Rect, degrees: number): Rect =>
   degrees === 0 ? box : turnRect(box, { width: 0, height: 0 }, addTurn(0, degrees));
 
-/** A line's box as a reader sees it, who turns the page until the line runs left to right. */
-export const uprightBox = ({ words, turn = 0 }: Line): Rect => spin(boxOf(words), -turn);
+/**
+ * A line's box as a reader sees it, who turns the page until the line runs left to right. The
+ * tallest quarter of its words do not count, since a stray mark can reach over several lines.
+ */
+export function uprightBox({ words, turn = 0 }: Line): Rect {
+  const boxes = words.map(({ box }) => spin(box, -turn));
+  const strays = Math.floor(boxes.length / 4);
+  const top = boxes.map(({ y }) => y).sort((a, b) => a - b)[strays];
+  const bottom = boxes.map(({ y, h }) => y + h).sort((a, b) => b - a)[strays];
+  return { ...unionOf(boxes), y: top, h: bottom - top };
+}
 
+/** Level with each other and side by side. Sloping lines can be level and still stacked. */
 export function onSameRow(a: Rect, b: Rect): boolean {
-  return Math.min(a.y + a.h, b.y + b.h) - Math.max(a.y, b.y) > SAME_PLACE * Math.min(a.h, b.h);
+  const down = Math.min(a.y + a.h, b.y + b.h) - Math.max(a.y, b.y);
+  const across = Math.min(a.x + a.w, b.x + b.w) - Math.max(a.x, b.x);
+  return down > SAME_PLACE * Math.min(a.h, b.h) && across < SAME_PLACE * Math.min(a.w, b.w);
 }
 
 /** Keeps the words that pass, and the lines that still have any. */
@@ -64,12 +76,21 @@ export function splitWhere<Item>(items: Item[], apart: (last: Item, next: Item) 
 
 /** `lines` are in reading order. A paragraph ends at a gap, and where the next column begins. */
 export function paragraphsOf<Item extends Line>(lines: Item[]): Item[][] {
-  return splitWhere(lines, (last, next) => {
-    const [above, below] = [uprightBox(last), uprightBox(next)];
+  const boxes = lines.map((line) => ({ ...uprightBox(line), line }));
+  const stepDown = (above: Rect, below: Rect) => below.y + below.h / 2 - above.y - above.h / 2;
+  const steps = boxes
+    .flatMap((box, at) =>
+      at === 0 || onSameRow(boxes[at - 1], box) ? [] : stepDown(boxes[at - 1], box),
+    )
+    .sort((a, b) => a - b);
+  const usual = steps[Math.floor(steps.length / 2)];
+  return splitWhere(boxes, (above, below) => {
     if (onSameRow(above, below)) return false;
-    const gap = below.y - above.y - above.h;
-    return below.y < above.y || gap > PARAGRAPH_GAP * Math.max(above.h, below.h);
-  });
+    const [step, gap] = [stepDown(above, below), below.y - above.y - above.h];
+    return (
+      step < 0 || step > PARAGRAPH.step * usual || gap > PARAGRAPH.gap * Math.max(above.h, below.h)
+    );
+  }).map((paragraph) => paragraph.map(({ line }) => line));
 }
 
 /** Tabs part a row's cells, so that a table can be pasted into a spreadsheet. */

@@ -1,7 +1,7 @@
 // What screens and waiting jobs can see of the reading queue.
 import { createStore } from "zustand/vanilla";
 
-import { Cancelled } from "@/core/jobs";
+import { Cancelled, explain } from "@/core/jobs";
 import type { Job, Progress } from "@/types/jobs";
 import type { Message } from "@/types/messages";
 
@@ -45,6 +45,14 @@ export async function publishProgress(ctx: Context): Promise<void> {
       return [documentId, { page, done: total - waiting, total }];
     });
   readingStore(ctx).setState(Object.fromEntries(entries), true);
+  failureStore(ctx).setState(Object.fromEntries(entries.map(([id]) => [id, undefined])));
+}
+
+/** For a failure of the database itself. The tickets stay, but nobody waits for them in vain. */
+export function failAll(ctx: Context, error: unknown): void {
+  const waiting = Object.keys(readingStore(ctx).getState());
+  failureStore(ctx).setState(Object.fromEntries(waiting.map((id) => [id, explain(error)])));
+  readingStore(ctx).setState({}, true);
 }
 
 /** Of the pages that wait, this one and those after it go first. */

@@ -5,7 +5,7 @@ import type { Document } from "@/types/library";
 import { type Context, perApp } from "../context";
 import type { Queries } from "../database";
 import { getDocument } from "../library";
-import { deskOf, failureStore, publishProgress, readingStore } from "./progress";
+import { deskOf, failAll, failureStore, publishProgress, readingStore } from "./progress";
 import { nextTickets, settleStates, stopTickets, type Ticket } from "./queue";
 import { type Errand, indexLayers, recognisePage } from "./steps";
 import { pages } from "../library/tables";
@@ -115,8 +115,7 @@ const wakerOf = perApp((ctx) => {
       due = false;
       return readAll(ctx);
     });
-    // Only the database itself can fail a round. The tickets stay, and nobody waits in vain.
-    round.catch(() => readingStore(ctx).setState({}, true));
+    round.catch((error) => failAll(ctx, error));
   };
 });
 

@@ -16,7 +16,9 @@ const BAR_ROOM = 104;
 
 export function PageTexts({ document, pages, unread }: DocumentText) {
   const ctx = useApp();
-  const offersRun = useReading(document.id).state === "idle" && unread > 0;
+  const { state } = useReading(document.id);
+  const atRest = state === "stopped" || (state === "idle" && document.ocrState !== "running");
+  const offersRun = atRest && unread > 0;
   return (
     <FlashList
       data={pages}
