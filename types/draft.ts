@@ -1,6 +1,6 @@
 // Pages that are scanned but not saved yet. Paths are relative to the data folder.
 import type { EncodedPage } from "./calls/imaging";
-import type { Quad, Rotation, Size } from "./geometry";
+import type { Quad, Size } from "./geometry";
 import type { Recipe } from "./recipe";
 
 /** What the app does to a new shot, in this order. */
@@ -12,7 +12,7 @@ export interface Drawing {
   /** A small copy, for the strip and the grid. */
   previewPath: string;
   size: Size;
-  rotation: Rotation;
+  recipe: Recipe;
 }
 
 export interface DraftPage {

@@ -1,4 +1,5 @@
 // How a draft page shows in the strip and the grid, and what can be done about it.
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
@@ -18,6 +19,7 @@ export function useDraftTile(): (page: DraftPage) => Pick<Tile, "picture" | "fla
   const actionsFor = usePageActions();
   const ctx = useApp();
   const problems = useStore(draftStore(ctx), (draft) => draft.problems);
+  useEffect(() => retryPages(ctx), [ctx]);
 
   return ({ id, slot, documentId, kind, recipe, chosen, blurred, steps, drawing }) => {
     const { edit, crop, retake } = actionsFor({ slot, documentId }, async () => id);
@@ -43,7 +45,7 @@ export function useDraftTile(): (page: DraftPage) => Pick<Tile, "picture" | "fla
         image: drawing && (
           <StoredImage path={drawing.previewPath} style={StyleSheet.absoluteFill} />
         ),
-        turn: addTurn(recipe.rotation, -(drawing?.rotation ?? 0)),
+        turn: addTurn(recipe.rotation, -(drawing?.recipe.rotation ?? 0)),
         busy: !problem && steps.some((step) => step !== "encode"),
       },
       flag: flagOf(),

@@ -1,7 +1,7 @@
 // Makes any photo one that the rest of the app can draw: an upright JPEG of bounded size.
 import { MB } from "@/constants/limits";
 import { createTurns, explain, Refusal } from "@/core/jobs";
-import type { Size } from "@/types/geometry";
+import type { Rotation, Size } from "@/types/geometry";
 
 import { type Context, perApp } from "../context";
 import { requireSpace } from "../storage";
@@ -23,4 +23,8 @@ export async function normalisePhoto(ctx: Context, from: string, to: string): Pr
     await requireSpace(ctx, PHOTO_BYTES);
     throw explain(error).key === "errors.noSpace" ? error : new Refusal("errors.unreadablePicture");
   }
+}
+
+export function turnPicture(ctx: Context, from: string, to: string, turn: Rotation): Promise<Size> {
+  return ctx.device.images.redraw(from, to, { ...PHOTO, turn });
 }

@@ -22,8 +22,10 @@ async function tidy(ctx: Context, condition: string): Promise<void> {
 
 export async function resumeDraft(ctx: Context): Promise<void> {
   await tidy(ctx, LEFT_OVER);
-  startWork(ctx);
   await mirrorDraft(ctx);
+  // Work goes on only once the pages are wanted, so a photo that crashed the app cannot do so at
+  // every start.
+  startWork(ctx);
   // Pages on their way into a document are deleted with it.
   ctx.db.onChange((tables) => {
     const adding = draftStore(ctx)

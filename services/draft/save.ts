@@ -57,6 +57,12 @@ function saveSheets(ctx: Context, groups: FinishedPage[][], choices: SaveChoices
   );
 }
 
+/** Puts the reminder off. */
+export async function noteScan(ctx: Context): Promise<void> {
+  // The pages are saved, and a reminder that comes early is no reason to say otherwise.
+  await changeSettings(ctx, { lastScanAt: new Date().toISOString() }).catch(() => {});
+}
+
 async function save(ctx: Context, choices: SaveChoices, job: Job): Promise<Document[]> {
   const sheets = groupBySheet(await finishedPages(ctx, null, job));
   if (sheets.length === 0) throw new Refusal("scan.noPages");
@@ -67,8 +73,7 @@ async function save(ctx: Context, choices: SaveChoices, job: Job): Promise<Docum
       job.onProgress?.({ done: before + done, total: sheets.length });
     documents.push(await saveSheets(ctx, pile, choices, { ...job, onProgress }));
     await mirrorDraft(ctx);
-    // The document is safe, and a reminder that comes early is no reason to say otherwise.
-    await changeSettings(ctx, { lastScanAt: new Date().toISOString() }).catch(() => {});
+    await noteScan(ctx);
   }
   return documents;
 }

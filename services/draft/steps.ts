@@ -9,7 +9,7 @@ import type { Queries } from "../database";
 import { encodeScan, renderPage } from "../imaging";
 import { findUprightTurn } from "../ocr";
 import { writeThenCommit } from "../storage";
-import { normalisePhoto } from "./photo";
+import { normalisePhoto, turnPicture } from "./photo";
 import { folderOfPage, revisePage } from "./store";
 
 export const STEPS: Step[] = ["normalise", "crop", "draw", "turn", "encode"];
@@ -27,6 +27,8 @@ function folderOf(path: string): string {
   return path.slice(0, path.lastIndexOf("/"));
 }
 
+const isSame = (a: unknown, b: unknown) => JSON.stringify(a) === JSON.stringify(b);
+
 /** `source` names what the result was made from. If that has changed, the step is done again. */
 function finish(
   tx: Queries,
@@ -35,8 +37,7 @@ function finish(
   result: (now: DraftPage) => Partial<DraftPage>,
 ): Promise<void> {
   return revisePage(tx, was.id, (now) => {
-    const changed = JSON.stringify(now[source]) !== JSON.stringify(was[source]);
-    if (changed || now.steps[0] !== was.steps[0]) throw new Cancelled();
+    if (!isSame(now[source], was[source]) || now.steps[0] !== was.steps[0]) throw new Cancelled();
     return { steps: now.steps.slice(1), ...result(now) };
   });
 }
@@ -66,17 +67,23 @@ async function crop({ db, engine }: Context, page: DraftPage) {
   );
 }
 
+function writePage(ctx: Context, { photoPath, recipe, drawing }: DraftPage, to: string) {
+  // Turning the last drawing takes a fraction of the time, and none of the JS thread's.
+  return drawing && isSame({ ...drawing.recipe, rotation: recipe.rotation }, recipe)
+    ? turnPicture(ctx, drawing.path, to, addTurn(recipe.rotation, -drawing.recipe.rotation))
+    : renderPage(ctx, { photoPath, recipe, to });
+}
+
 function draw(ctx: Context, page: DraftPage) {
-  const { photoPath, recipe } = page;
   const folder = `${folderOfPage(page.id)}/${ctx.device.system.newId()}`;
   const [path, previewPath] = [`${folder}/page.jpg`, `${folder}/preview.jpg`];
   return writeThenCommit(ctx, folder, async () => {
-    const size = await renderPage(ctx, { photoPath, recipe, to: path });
+    const size = await writePage(ctx, page, path);
     await ctx.device.images.redraw(path, previewPath, PREVIEW);
     return (tx, drop) =>
       finish(tx, page, "recipe", ({ drawing: old }) => {
         if (old) drop(folderOf(old.path));
-        return { drawing: { path, previewPath, size, rotation: recipe.rotation }, encoded: null };
+        return { drawing: { path, previewPath, size, recipe: page.recipe }, encoded: null };
       });
   });
 }

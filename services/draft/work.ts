@@ -5,6 +5,7 @@ import type { Job } from "@/types/jobs";
 
 import type { Context } from "../context";
 import { photoTurns } from "./photo";
+import { groupBySheet } from "./sheets";
 import { doNextStep } from "./steps";
 import { type Draft, draftStore, mirrorDraft, pagesOf } from "./store";
 
@@ -31,6 +32,7 @@ async function advance(ctx: Context, lane: Step[]): Promise<void> {
   }
 }
 
+/** From now on, each change of the draft sets the lanes going. */
 export function startWork(ctx: Context): void {
   const store = draftStore(ctx);
   for (const lane of LANES) {
@@ -47,13 +49,22 @@ export function startWork(ctx: Context): void {
   }
 }
 
-/** Takes up the pages on which work had stopped. */
+/** Takes up the pages on which work had stopped, by a failure or by a restart. */
 export function retryPages(ctx: Context): void {
   draftStore(ctx).setState({ problems: {} });
 }
 
 function isFinished(page: DraftPage): page is FinishedPage {
   return page.steps.length === 0;
+}
+
+function refusalOf(pages: DraftPage[], { problems }: Draft): Refusal | undefined {
+  for (const [at, sides] of groupBySheet(pages).entries()) {
+    const problem = sides.map(({ id }) => problems[id]).find(Boolean);
+    if (problem?.key === "errors.unreadablePicture")
+      return new Refusal("scan.badShot", { page: at + 1 });
+    if (problem) return new Refusal(problem.key, problem.values);
+  }
 }
 
 /** Waits for the pages of the new scan, or of one document. Refuses if one cannot be finished. */
@@ -69,8 +80,8 @@ export function finishedPages(
     unsubscribe = store.subscribe((draft) => {
       const pages = pagesOf(draft, documentId);
       const finished = pages.filter(isFinished);
-      const problem = pages.map(({ id }) => draft.problems[id]).find(Boolean);
-      if (problem) reject(new Refusal(problem.key, problem.values));
+      const refusal = refusalOf(pages, draft);
+      if (refusal) reject(refusal);
       else if (finished.length === pages.length) resolve(finished);
       else onProgress?.({ done: finished.length, total: pages.length });
     });

@@ -5,7 +5,7 @@ import type { Job } from "@/types/jobs";
 import type { Document } from "@/types/library";
 
 import type { Context } from "../context";
-import { dropPages, mirrorDraft } from "../draft";
+import { dropPages, mirrorDraft, noteScan } from "../draft";
 import { i18n } from "../language";
 import { addDocument, type Edition, getDocument, getPages, rebuildDocument } from "../library";
 import { queueReading } from "../ocr";
@@ -70,6 +70,7 @@ export async function rearrangeDocument(ctx: Context, id: string, plan: Planned[
   const name = model.source === "import" ? model.name : undefined;
   const document = await produce(ctx, { model, sources, name, endsDraft: true }, job);
   await mirrorDraft(ctx);
+  if (sources.some(({ saved }) => !saved)) await noteScan(ctx);
   return document;
 }
 

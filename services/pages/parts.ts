@@ -7,14 +7,11 @@ import type { Rect } from "@/types/geometry";
 import type { Page } from "@/types/library";
 
 import type { Context } from "../context";
-import { laySheet, type Sheet, type Workplace } from "../draft";
+import { laySheet, type Sheet, turnPicture, type Workplace } from "../draft";
 import { encodeScan } from "../imaging";
 import type { NewPage } from "../library";
 import { type Move, placeAgain } from "./placing";
 import { needsRereading, type Source } from "./sources";
-
-/** That of the stored pictures themselves, so that a turn costs no visible detail. */
-const QUALITY = 0.92;
 
 export type Part = (
   | { page: Sheet; stored?: undefined }
@@ -65,7 +62,7 @@ async function takeStored(
 async function turnScan(ctx: Context, { turn }: Source, saved: Scanned, into: Assembly) {
   const id = ctx.device.system.newId();
   const [path, to] = [`${into.folder}/${id}.jpg`, `${into.scratch}/${id}`];
-  const size = await ctx.device.images.redraw(saved.imagePath, path, { turn, quality: QUALITY });
+  const size = await turnPicture(ctx, saved.imagePath, path, turn);
   const encoded = await encodeScan(ctx, { path, size, to, plain: saved.plain });
   return { ...saved, id, imagePath: path, encoded };
 }

@@ -6,7 +6,7 @@ import { attempt, toast } from "@/components/overlay";
 import { addTurn } from "@/core/geometry/turns";
 import { useApp } from "@/hooks/useApp";
 import { useDraftPages } from "@/hooks/useDraft";
-import { rotatePage } from "@/services/draft";
+import { removePage, rotatePage } from "@/services/draft";
 import { isRedrawn, type Planned } from "@/services/pages";
 import type { DraftPage } from "@/types/draft";
 import type { Rotation } from "@/types/geometry";
@@ -28,7 +28,7 @@ export function usePlan(documentId: string, pages: Page[]) {
   const [deleted, setDeleted] = useState<string[]>([]);
 
   const entries = [...new Set([...order, ...saved.keys(), ...drafts.keys()])]
-    .filter((id) => !deleted.includes(id))
+    .filter((id) => (saved.has(id) ? !deleted.includes(id) : drafts.has(id)))
     .map((id): Entry => {
       const draft = drafts.get(id);
       return { id, saved: saved.get(id), draft, turn: draft?.recipe.rotation ?? turns[id] ?? 0 };
@@ -40,23 +40,32 @@ export function usePlan(documentId: string, pages: Page[]) {
       ({ id, turn, draft }, at) => id !== pages[at].id || turn !== 0 || (draft && isRedrawn(draft)),
     );
 
-  function rotate(chosen: Entry[]) {
-    return attempt(async () => {
-      for (const { id, draft } of chosen) {
-        if (draft) await rotatePage(ctx, draft.id);
-        else setTurns((old) => ({ ...old, [id]: addTurn(old[id] ?? 0, 90) }));
-      }
-    });
+  async function rotate(chosen: Entry[]) {
+    for (const { id, draft } of chosen) {
+      if (draft) await rotatePage(ctx, draft.id);
+      else setTurns((old) => ({ ...old, [id]: addTurn(old[id] ?? 0, 90) }));
+    }
   }
 
-  function remove(chosen: Entry[]) {
+  async function remove(chosen: Entry[]) {
     if (chosen.length === entries.length) return toast(t("pages.keepOne"));
+    const added = chosen.flatMap((entry) => (entry.draft && !entry.saved ? [entry.draft] : []));
+    const undos = await Promise.all(added.map(({ id }) => removePage(ctx, id)));
     setDeleted([...deleted, ...chosen.map(({ id }) => id)]);
     toast(t("pages.deleted", { count: chosen.length }), {
       label: t("common.undo"),
-      onPress: () => setDeleted(deleted),
+      onPress() {
+        setDeleted(deleted);
+        void attempt(() => Promise.all(undos.map((undo) => undo())));
+      },
     });
   }
 
-  return { entries, changed, setOrder, rotate, remove };
+  return {
+    entries,
+    changed,
+    setOrder,
+    rotate: (chosen: Entry[]) => attempt(() => rotate(chosen)),
+    remove: (chosen: Entry[]) => attempt(() => remove(chosen)),
+  };
 }

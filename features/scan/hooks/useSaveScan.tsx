@@ -14,7 +14,7 @@ export function useSaveScan(onSaved: (documents: Document[]) => void): () => voi
   const { t } = useTranslation();
   const ctx = useApp();
   const earlier = useRef<Partial<SaveChoices>>({});
-  const alone = useOneAtATime();
+  const [askAlone, saveAlone] = [useOneAtATime(), useOneAtATime()];
 
   const save = (choices: SaveChoices) =>
     withProgress(ctx, { title: t("scan.saving"), countsPages: true }, (job) =>
@@ -25,7 +25,7 @@ export function useSaveScan(onSaved: (documents: Document[]) => void): () => voi
     const documents = await present<Document[]>((close) => (
       <SaveDialog
         earlier={earlier.current}
-        onSave={(choices) => save(choices).then((saved) => saved && close(saved))}
+        onSave={(choices) => saveAlone(() => save(choices).then((saved) => saved && close(saved)))}
         onCancel={(changes) => {
           earlier.current = changes;
           close();
@@ -35,5 +35,5 @@ export function useSaveScan(onSaved: (documents: Document[]) => void): () => voi
     if (documents) onSaved(documents);
   }
 
-  return () => alone(ask);
+  return () => askAlone(ask);
 }

@@ -33,7 +33,7 @@ export function CameraStage({ documentId, slot, bottomInset, onClose, onDone }: 
   const ctx = useApp();
   const focused = useIsFocused();
   const permission = useCameraPermission(focused);
-  const pages = useDraftPages(documentId);
+  const pages = useDraftPages(documentId).filter(({ kind }) => kind !== "saved");
   const [card, setCard] = useState(false);
   const [broken, setBroken] = useState(false);
   const placement = slot ? { documentId, slot } : { documentId, card };
