@@ -1,0 +1,61 @@
+// Judges each shortlisted quad by what it holds and what it leaves out, and takes one.
+import type { Candidate } from "./candidates";
+import { spanInside, turnBetween } from "./line";
+import { type Plane, planeOf, valueAt } from "./plane";
+import { CELL, type Scene } from "./scene";
+
+/** In the same log odds as the sides' scores. */
+const WEIGHT = {
+  /** The share of the quad that is one sheet. */
+  sheet: 9,
+  /** The root of the share of the writing that is cut off. */
+  lostInk: -9,
+  /** Opposite sides are nearly parallel in most photos. */
+  taper: -2,
+  /** Paper often fills the photo, and then has no edge to speak for it. */
+  wholePhoto: 5,
+};
+
+/** Counted as kept in every photo, so that specks around a blank page are no great loss. */
+const SPARE_CELLS = 10;
+
+/** Too much table is a nuisance, but a cut is a loss: a much larger quad wins a close race. */
+const CAUTION = { larger: 1.15, score: 0.3 };
+
+function runningTotals({ data }: Plane): Float64Array {
+  const totals = new Float64Array(data.length + 1);
+  data.forEach((value, at) => (totals[at + 1] = totals[at] + value));
+  return totals;
+}
+
+export function chooseCandidate({ subject, sheet }: Scene, candidates: Candidate[]): Candidate {
+  const inkTotals = runningTotals(subject);
+  const allInk = inkTotals[subject.data.length];
+  const sheetTotals = runningTotals(
+    planeOf(subject, (_, x, y) => valueAt(sheet, (x + 0.5) * CELL, (y + 0.5) * CELL)),
+  );
+
+  function judge({ tracks, score }: Candidate) {
+    const sides = tracks.map(({ line }) => ({ ...line, x: line.x / CELL, y: line.y / CELL }));
+    let [area, onSheet, ink] = [1, 0, 0];
+    for (let y = 0, row = 0; y < subject.height; y++, row += subject.width) {
+      const { from, to } = spanInside(sides, y, subject.width);
+      area += to - from;
+      onSheet += sheetTotals[row + to] - sheetTotals[row + from];
+      ink += inkTotals[row + to] - inkTotals[row + from];
+    }
+    const taper = (at: number) => Math.abs(turnBetween(sides[at], sides[at + 2]));
+    const inside =
+      WEIGHT.sheet * (onSheet / area) +
+      WEIGHT.lostInk * Math.sqrt(Math.max(0, allInk - ink) / (allInk + SPARE_CELLS)) +
+      WEIGHT.taper * (taper(0) + taper(1)) +
+      (tracks.every((track) => track.isFrame) ? WEIGHT.wholePhoto : 0);
+    return { tracks, area, score: score + inside };
+  }
+
+  const [best, ...rivals] = candidates.map(judge).sort((a, b) => b.score - a.score);
+  const safer = rivals.find(
+    ({ area, score }) => area > CAUTION.larger * best.area && score > best.score - CAUTION.score,
+  );
+  return safer ?? best;
+}

@@ -1,0 +1,90 @@
+// Moves a corner or a side without dragging: one button chooses it, and four arrows move it.
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Icon } from "@/components/Icon";
+import { IconButton } from "@/components/IconButton";
+import { choose } from "@/components/overlay";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { FIXED, SPACE, TARGET } from "@/constants/theme";
+import type { Point } from "@/types/geometry";
+
+import { GRIPS } from "./grips";
+
+/** The height that the bar takes from the foot of the desk. */
+export const NUDGE_BAR = TARGET + SPACE.sm;
+
+/** In dp: about two millimetres of an A4 page that fills the screen. */
+const STEP = 3;
+
+const ARROWS = [
+  { way: "left", by: { x: -STEP, y: 0 } },
+  { way: "up", by: { x: 0, y: -STEP } },
+  { way: "down", by: { x: 0, y: STEP } },
+  { way: "right", by: { x: STEP, y: 0 } },
+] as const;
+
+interface Props {
+  grip: number;
+  onGrip(grip: number): void;
+  onNudge(by: Point): void;
+}
+
+export function NudgeBar({ grip, onGrip, onNudge }: Props) {
+  const { t } = useTranslation();
+  const options = GRIPS.map((name, value) => ({ value, label: t(`crop.grips.${name}`) }));
+  const { label } = options[grip];
+  return (
+    <View style={styles.bar}>
+      <Touchable
+        aria-label={t("crop.moving", { grip: label })}
+        onPress={async () => onGrip((await choose(t("crop.whatToMove"), options, grip)) ?? grip)}
+        style={styles.choice}
+      >
+        <Text
+          size={13}
+          weight="semibold"
+          color={FIXED.white}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+        <Icon name="menu-down" size={18} color={FIXED.white} />
+      </Touchable>
+      {ARROWS.map(({ way, by }) => (
+        <IconButton
+          key={way}
+          icon={`arrow-${way}`}
+          label={t(`crop.move.${way}`)}
+          color={FIXED.white}
+          onPress={() => onNudge(by)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: "absolute",
+    bottom: SPACE.sm,
+    alignSelf: "center",
+    width: "95%",
+    maxWidth: 400,
+    flexDirection: "row",
+    alignItems: "center",
+    borderRadius: 12,
+    backgroundColor: FIXED.pill,
+  },
+  choice: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-start",
+    paddingLeft: 12,
+  },
+  label: { flexShrink: 1 },
+});
