@@ -1,5 +1,4 @@
 // Pages as JPEG files, each under the limit, for portals that take no PDF.
-import { ENCODINGS } from "@/constants/encodings";
 import { throwIfCancelled } from "@/core/jobs";
 import type { Job } from "@/types/jobs";
 
@@ -7,24 +6,14 @@ import type { Context } from "../context";
 import { climbDown, type Sized, TooLarge } from "./fit/ladder";
 import { NO_LIMIT, type Order, sizeOf } from "./order";
 import { pdfCopy } from "./pdfCopy";
-import { drawPage } from "./pictures";
-
-/** Above the PDF's rungs: a JPEG has no sharp mask, and its limit is for one page alone. */
-const RUNGS = [
-  { detailSide: 3000, quality: 0.82 },
-  { detailSide: 2700, quality: 0.76 },
-  { detailSide: 2450, quality: 0.69 },
-  ...ENCODINGS,
-];
+import { drawPage, JPEG_RUNGS, jpegOnRung } from "./pictures";
 
 async function fitJpeg(ctx: Context, from: string, to: string, limit: number, { signal }: Job) {
   async function tryRung(rung: number) {
     throwIfCancelled(signal);
-    const [{ detailSide: maxSide, quality }, path] = [RUNGS[rung], `${to}-rung-${rung}.jpg`];
-    const size = await ctx.device.images.redraw(from, path, { maxSide, quality });
-    return { path, size, bytes: await sizeOf(ctx, path) };
+    return jpegOnRung(ctx, from, `${to}-rung-${rung}.jpg`, rung);
   }
-  return climbDown({ rungs: RUNGS.length, limit, topBytes: await sizeOf(ctx, from), tryRung });
+  return climbDown({ rungs: JPEG_RUNGS.length, limit, topBytes: await sizeOf(ctx, from), tryRung });
 }
 
 export async function jpegCopies(ctx: Context, order: Order, folder: string, job: Job) {
@@ -44,7 +33,7 @@ export async function jpegCopies(ctx: Context, order: Order, folder: string, job
   const copies = [];
   for (const [done, page] of pages.entries()) {
     job.onProgress?.({ done, total: pages.length });
-    const to = `${folder}/page-${page.index}`;
+    const to = `${folder}/jpeg-${page.index}`;
     copies.push({
       page,
       ...(await fitJpeg(ctx, await pictureOf(done, `${to}.jpg`), to, limit, job)),

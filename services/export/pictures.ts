@@ -4,6 +4,16 @@ import { longerSide } from "@/core/geometry/sizes";
 import type { Page } from "@/types/library";
 
 import type { Context } from "../context";
+import { sizeOf } from "./order";
+
+/** Finer than pages are saved, for when a limit leaves room for a picture that is true in every detail. */
+export const FINE_RUNGS = [
+  { detailSide: 3000, quality: 0.82 },
+  { detailSide: 2700, quality: 0.76 },
+  { detailSide: 2450, quality: 0.69 },
+];
+
+export const JPEG_RUNGS = [...FINE_RUNGS, ...ENCODINGS];
 
 /** High enough to leave no trace in whatever is made of it. */
 const QUALITY = 0.92;
@@ -28,4 +38,11 @@ export async function drawPage(
     { signal },
   );
   return to;
+}
+
+/** By the device's own encoder, and so also with a dead engine. */
+export async function jpegOnRung(ctx: Context, from: string, path: string, rung: number) {
+  const { detailSide: maxSide, quality } = JPEG_RUNGS[rung];
+  const size = await ctx.device.images.redraw(from, path, { maxSide, quality });
+  return { path, size, bytes: await sizeOf(ctx, path) };
 }

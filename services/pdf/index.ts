@@ -1,6 +1,6 @@
 export type { ReadyMark } from "./draw/marks";
 export { type Extract, openExtract, type PicturePage, picturesOnly } from "./extract/extract";
 export { ifSound } from "./read/parser";
-export { type Additions, appendAdditions } from "./update/append";
+export { appendAdditions } from "./update/append";
 export { placePicture, type ScanPage, writeScanPdf } from "./write/newPdf";
 export { stampDate } from "./update/stampDate";

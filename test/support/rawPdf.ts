@@ -95,3 +95,14 @@ export const throughQpdf = (file, ...options) =>
   execFileSync("qpdf", ["--warning-exit-0", "--no-warn", ...options, file, "-"], {
     maxBuffer: 2 ** 28,
   });
+
+/** Two blank pages, with the form of a digital signature. */
+export const signedPdf = rawPdf({
+  objects: {
+    ...pagesOf([{ entries: "/Annots [4 0 R]" }, {}], {
+      catalog: "/AcroForm << /Fields [4 0 R] /SigFlags 3 >>",
+    }),
+    4: "<< /Subtype /Widget /Rect [0 0 0 0] /FT /Sig /T (officer) /V 5 0 R >>",
+    5: "<< /Type /Sig /Filter /Adobe.PPKLite /ByteRange [0 9 19 9] /Contents <3082> >>",
+  },
+});

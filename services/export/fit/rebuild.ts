@@ -1,5 +1,4 @@
 // Writes a new PDF of an order's pages, in the best quality that keeps under its limit.
-import { ENCODINGS, SMALLEST_LEVEL } from "@/constants/encodings";
 import type { Job } from "@/types/jobs";
 
 import { createEncoder, type Picture } from "./encode";
@@ -46,7 +45,7 @@ export async function rebuild(
   const { pages, limit } = order;
   const extract = await extractFor(ctx, order, folder, job);
   const planner = createPlanner(extract.weights);
-  const encode = createEncoder(ctx, order, folder, job.signal);
+  const { rungs, encode } = createEncoder(ctx, order, folder, job.signal);
   let written = 0;
 
   async function write(plan: Plan): Promise<Try> {
@@ -70,7 +69,7 @@ export async function rebuild(
   /** The first plan that fits, or else the smallest. Rung -1 keeps every page as it is. */
   async function tryRung(rung: number): Promise<Try> {
     // The last rung's size may be named to the user, and so must be the true least.
-    const last = rung === SMALLEST_LEVEL;
+    const last = rung === rungs - 1;
     let best: Try = { plan: [], path: "", bytes: Infinity };
     for (const plan of [...(await plansOn(rung)), ...(last ? await plansOn(-1) : [])]) {
       const bytes = planner.weigh(plan);
@@ -85,11 +84,11 @@ export async function rebuild(
   const untouched = await tryRung(-1);
   if (untouched.bytes <= limit) return untouched;
   const topBytes = Math.min(untouched.bytes, order.storedBytes);
-  const found = await climbDown({ rungs: ENCODINGS.length, limit, topBytes, tryRung });
-  if (found.bytes > limit) return found;
-
-  const [better] = await plansOn(found.rung - 1);
+  const found = await climbDown({ rungs, limit, topBytes, tryRung });
   const spare = limit - found.bytes - FRAME_BYTES * pages.length;
+  if (spare <= 0) return found;
+
+  const [better] = (await plansOn(found.rung - 1)).slice(-1);
   const improved = await write(planner.improve(found.plan, better, spare));
   return improved.bytes <= limit ? improved : found;
 }

@@ -55,16 +55,16 @@ export async function openExtract(
     pages.push({ dict, parts: await gather(dict) });
   }
 
+  const [weights, whole] = [pages.map(({ parts }) => parts), leaves.length === all.length];
+  // Read now, so that any damage shows while the file can still be rewritten.
+  await gather(await keptCatalog(pdf, weights.flat(), whole));
+
   return {
-    weights: pages.map(({ parts }) => parts),
+    weights,
     async write(to, pictures) {
       const parts = pages.flatMap((page, at) => (pictures[at] ? [] : page.parts));
       // Where every page had to become a picture, there is no room for an outline either.
-      const catalog = await keptCatalog(
-        pdf,
-        parts,
-        leaves.length === all.length && parts.length > 0,
-      );
+      const catalog = await keptCatalog(pdf, parts, whole && parts.length > 0);
       const copy = await startPdf(ctx, to, wanted.date);
       const refs = leaves.map(() => copy.writer.reserve());
       const renumber = await copyParts(

@@ -4,7 +4,7 @@ import { PDFArray, PDFDict, PDFName, PDFNull, type PDFObject, PDFRef } from "pdf
 import { createPruner, drawingsOf } from "./resources";
 import type { Reader } from "../read/reader";
 import { StoredStream } from "../read/source";
-import { dictOf, entry, itemsOf, numberOf } from "../read/values";
+import { dictOf, entry, itemsOf } from "../read/values";
 import { changed, type Entries, make } from "../write/objects";
 import type { Writer } from "../write/writer";
 
@@ -72,7 +72,7 @@ export function createGatherer(pdf: Reader, swaps: Swaps) {
     }
     const kids = await pdf.get(dict, "Kids");
     if (kids) changes.Kids = itemsOf(kids).filter((kid) => swaps.get(kid) !== null);
-    const length = stream ? numberOf(await pdf.get(dict, "Length")) || 0 : 0;
+    const length = stream ? await pdf.length(stream) : 0;
     const object = changed(dict, stream ? { ...changes, Length: length } : changes);
     return { ref, object, stream, bytes: object.sizeInBytes() + length };
   }

@@ -7,6 +7,7 @@ import type { Rect } from "@/types/geometry";
 
 import { Unsound } from "./parser";
 import type { Reader } from "./reader";
+import type { Stored } from "./source";
 import { entry, itemsOf, numberOf, pick } from "./values";
 import { changed, type Entries } from "../write/objects";
 
@@ -25,16 +26,17 @@ const LETTER = { x: 0, y: 0, w: 612, h: 792 };
 /** `count` is PDFium's. If ours differs, a mark might land on another page than it was drawn on. */
 export async function readPages(pdf: Reader, count: number): Promise<Leaf[]> {
   const leaves: Leaf[] = [];
-  const branches = new Set<PDFRef>();
+  const seen = new Set<PDFRef>();
 
   async function visit(ref: unknown, above: Entries): Promise<void> {
-    if (!(ref instanceof PDFRef) || branches.has(ref)) throw new Unsound();
+    // A node that comes twice is a loop, or a page that would show its marks in both places.
+    if (!(ref instanceof PDFRef) || seen.has(ref)) throw new Unsound();
+    seen.add(ref);
     const node = await pdf.resolve(ref);
     if (!(node instanceof PDFDict)) throw new Unsound();
     const inherited = { ...above, ...pick(node, INHERITED) };
     const kids = await pdf.get(node, "Kids");
     if (!kids) return void leaves.push({ ref, dict: changed(node, inherited) });
-    branches.add(ref);
     for (const kid of itemsOf(kids)) await visit(kid, inherited);
   }
 
@@ -43,11 +45,20 @@ export async function readPages(pdf: Reader, count: number): Promise<Leaf[]> {
   return leaves;
 }
 
+export async function readNumbers(pdf: Reader, holder: Stored | undefined, key: string) {
+  const numbers: number[] = [];
+  for (const item of itemsOf(await pdf.get(holder, key)))
+    numbers.push(numberOf(await pdf.resolve(item)));
+  return numbers;
+}
+
 /** 7.9.5: a rectangle may be given by any two opposite corners. */
-async function readBox(pdf: Reader, page: PDFDict, key: string): Promise<Rect | undefined> {
-  const sides: number[] = [];
-  for (const side of itemsOf(await pdf.get(page, key)))
-    sides.push(numberOf(await pdf.resolve(side)));
+export async function readBox(
+  pdf: Reader,
+  holder: Stored | undefined,
+  key: string,
+): Promise<Rect | undefined> {
+  const sides = await readNumbers(pdf, holder, key);
   const box = boundsOf([0, 2].map((at) => ({ x: sides[at], y: sides[at + 1] })));
   return sides.length === 4 && box.w > 0 && box.h > 0 ? box : undefined;
 }

@@ -6,7 +6,7 @@ import type { FileStore } from "@/types/files";
 
 import { Parser, soundly, Unsound } from "./parser";
 import { objectAt, openSource, type Stored, StoredStream } from "./source";
-import { decodedData, rawData } from "./streams";
+import { decodedData, lengthOf, rawData } from "./streams";
 import { entry, numberOf } from "./values";
 import { readXref } from "./xref";
 import { type Entries, make } from "../write/objects";
@@ -19,6 +19,7 @@ export interface Reader {
   resolve(value?: Stored): Promise<Stored | undefined>;
   /** Resolves each key in turn, beginning in `holder`. */
   get(holder: Stored | undefined, ...keys: string[]): Promise<Stored | undefined>;
+  length(stream: StoredStream): Promise<number>;
   raw(stream: StoredStream): Promise<Uint8Array>;
   decoded(stream: StoredStream): Promise<Uint8Array>;
   pace(): Promise<void>;
@@ -89,6 +90,7 @@ export async function openReader(files: FileStore, path: string, signal?: AbortS
       for (const key of keys) value = await pdf.resolve(entry(value, key));
       return value;
     },
+    length: async (stream) => lengthOf(source, await direct(stream)),
     raw: async (stream) => rawData(source, await direct(stream)),
     decoded: async (stream) => decodedData(source, await direct(stream)),
     pace: source.pace,

@@ -16,12 +16,16 @@ const ENDING_BYTES = 24;
 const PNG = { first: 10, none: 0, up: 2 };
 
 /** The stream's dictionary must hold no references. */
-export async function rawData(source: Source, { dict, start }: StoredStream): Promise<Uint8Array> {
+export async function lengthOf(source: Source, { dict, start }: StoredStream): Promise<number> {
   const length = numberOf(entry(dict, "Length"));
   // 7.3.8.2: a wrong length would cut the data short, or take in its neighbours.
   const ending = arrayAsString(await source.read(start + length, ENDING_BYTES));
   if (!/^\s*endstream/.test(ending)) throw new Unsound();
-  return source.read(start, length);
+  return length;
+}
+
+export async function rawData(source: Source, stream: StoredStream): Promise<Uint8Array> {
+  return source.read(stream.start, await lengthOf(source, stream));
 }
 
 /** 7.4.4.4, which pdf-lib leaves out. Tables of offsets are only ever predicted from the row above. */

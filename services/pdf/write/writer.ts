@@ -99,6 +99,8 @@ export async function startWriter(files: FileStore, path: string, tail?: Tail): 
       return place(ref, bytesOf(dict), "\nstream\n", data, "\nendstream");
     },
     async finish(trailer) {
+      // An update that adds nothing leaves the file byte for byte.
+      if (placed.length === 0) return;
       const start = position;
       // 7.5.8.1: a file that keeps its cross-references in streams has no use of `xref`.
       const end = tail?.xref.kind === "stream" ? endWithStream : endWithTable;

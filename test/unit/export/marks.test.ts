@@ -17,7 +17,15 @@ import {
   share,
 } from "@/test/support/exports";
 import { pdfjsWords } from "@/test/support/pdfjs";
-import { HELVETICA, simplePdf, words } from "@/test/support/rawPdf";
+import {
+  HELVETICA,
+  pagesOf,
+  rawPdf,
+  simplePdf,
+  stream,
+  throughQpdf,
+  words,
+} from "@/test/support/rawPdf";
 import { pdfFaults, pdfPixels, pdfText } from "@/test/support/readers";
 
 let ctx;
@@ -73,6 +81,44 @@ test.each([
 ])("a page with %s does not move its marks", async (_, content) => {
   const file = await exported([{ content }], [HIGHLIGHT]);
   expect(pdfPixels(file).share(highlighted, HIGHLIGHT.rects[0])).toBe(1);
+});
+
+test("a mark shows over a form field's background, and the field keeps its look and value", async () => {
+  const field = (more) =>
+    `<< /Subtype /Widget /FT /Tx /MK << /BG [1 1 0] >> /DA (/F 9 Tf) ${more} >>`;
+  const objects = {
+    ...pagesOf([{ entries: "/Annots [4 0 R 6 0 R]" }], {
+      catalog: "/AcroForm << /Fields [4 0 R 6 0 R] /DR 3 0 R >>",
+    }),
+    4: field("/T (town) /V (Nashik) /Rect [10 350 210 390] /AP << /N 5 0 R >>"),
+    5: stream("1 1 0 rg 5 5 100 20 re f", "/Subtype /Form /BBox [5 5 105 25]"),
+    6: field("/T (sign) /Rect [10 250 210 290]"),
+  };
+  const document = await importBytes(ctx, rawPdf({ objects }));
+  const rects = [20, 120].map((y) => ({ x: 20, y, w: 100, h: 20 }));
+  await mark(ctx, document, 0, { kind: "underline", color: "#0000FF", rects });
+  const file = await share(ctx, document);
+  const { at } = pdfPixels(file);
+  expect([at(70, 39), at(70, 139), at(12, 12), at(208, 48)]).toEqual([
+    [0, 0, 255],
+    [0, 0, 255],
+    [255, 255, 0],
+    [255, 255, 0],
+  ]);
+  expect(JSON.parse(throughQpdf(file, "--json")).acroform.fields[0].value).toBe("u:Nashik");
+});
+
+test("a page that is listed twice is marked only where the mark was made", async () => {
+  const objects = pagesOf([{}, {}]);
+  const document = await importBytes(
+    ctx,
+    rawPdf({ objects: { ...objects, 2: objects[2].replace("12 0 R", "10 0 R") } }),
+  );
+  await mark(ctx, document, 1, HIGHLIGHT);
+  const file = await share(ctx, document);
+  expect(
+    [1, 2].map((page) => pdfPixels(file, page).share(highlighted, HIGHLIGHT.rects[0])),
+  ).toEqual([0, 1]);
 });
 
 test("a font whose name has escapes is still found after a note is added", async () => {

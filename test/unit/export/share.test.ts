@@ -17,7 +17,7 @@ import {
   storeScan,
 } from "@/test/support/exports";
 import { PAPERS, shoot } from "@/test/support/papers";
-import { pagesOf, rawPdf, simplePdf, throughQpdf, words } from "@/test/support/rawPdf";
+import { pagesOf, rawPdf, signedPdf, simplePdf, throughQpdf, words } from "@/test/support/rawPdf";
 import { pdfInfo, pdfPixels, pdfText } from "@/test/support/readers";
 
 const letter = shoot(PAPERS.letter, { width: 200, lamp: "white", shadow: 0, grain: 0 });
@@ -78,22 +78,14 @@ test("a marked copy keeps its links, its form and its outline", async () => {
 });
 
 test("a signed PDF goes byte for byte, OCR or not, and any change to it is announced", async () => {
-  const objects = {
-    ...pagesOf([{ entries: "/Annots [4 0 R]" }, {}], {
-      catalog: "/AcroForm << /Fields [4 0 R] /SigFlags 3 >>",
-    }),
-    4: "<< /Subtype /Widget /Rect [0 0 0 0] /FT /Sig /T (officer) /V 5 0 R >>",
-    5: "<< /Type /Sig /Filter /Adobe.PPKLite /ByteRange [0 9 19 9] /Contents <3082> >>",
-  };
-  const bytes = rawPdf({ objects });
-  const document = await importBytes(ctx, bytes);
+  const document = await importBytes(ctx, signedPdf);
   await setRecognised(ctx, document, 0, [lineOf("शासन निर्णय")]);
-  expect(fs.readFileSync(await share(ctx, document)).equals(bytes)).toBe(true);
+  expect(fs.readFileSync(await share(ctx, document)).equals(signedPdf)).toBe(true);
 
   const breaks = (options) => breaksSignature(ctx, document.id, options);
-  const harmless = [{}, { maxBytes: bytes.length }, { pages: [0, 1], withoutFooter: true }];
+  const harmless = [{}, { maxBytes: signedPdf.length }, { pages: [0, 1], withoutFooter: true }];
   expect(await Promise.all(harmless.map(breaks))).toEqual([false, false, false]);
-  const changing = [{ maxBytes: bytes.length - 1 }, { pages: [0] }, { format: "jpeg" }];
+  const changing = [{ maxBytes: signedPdf.length - 1 }, { pages: [0] }, { format: "jpeg" }];
   expect(await Promise.all(changing.map(breaks))).toEqual([true, true, true]);
   await mark(ctx, document, 1, HIGHLIGHT);
   expect(await breaks({})).toBe(true);
