@@ -22,5 +22,5 @@ export function ZoomFrame({ zoom, children, ...tool }: Props) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, overflow: "hidden", pointerEvents: "box-only" },
+  frame: { flex: 1, overflow: "hidden" },
 });

@@ -21,7 +21,6 @@ interface Options extends Stage {
 export interface Zoom {
   stage: Stage;
   pose: SharedValue<Pose>;
-  jumpTo(pose: Pose): void;
   /** About the middle of the frame. */
   scaleTo(scale: number): void;
 }
@@ -37,7 +36,10 @@ export function useZoom({ frame, content, start = UNZOOMED, onMove }: Options): 
   const { width: across, height: down } = content;
   useEffect(() => {
     const resized = { frame: { width, height }, content: { width: across, height: down } };
-    pose.set(confine(pose.get(), resized));
+    pose.modify((now) => {
+      "worklet";
+      return { ...now, ...confine(now, resized) };
+    });
   }, [pose, width, height, across, down]);
 
   useAnimatedReaction(
@@ -54,7 +56,6 @@ export function useZoom({ frame, content, start = UNZOOMED, onMove }: Options): 
   return {
     stage,
     pose,
-    jumpTo: (wanted) => pose.set(confine(wanted, stage)),
     scaleTo(scale) {
       const middle = { x: width / 2, y: height / 2 };
       const wanted = poseWith(contentPoint(pose.get(), middle), middle, scale);

@@ -13,7 +13,7 @@ type Affine = [a: number, b: number, c: number, d: number, e: number, f: number]
 const BAR = { share: 0.1, min: 1.2, max: 3 };
 
 /** A box's size as its own content sees it. */
-export function ownSize({ w, h }: Rect, turn: Rotation = 0): Size {
+function ownSize({ w, h }: Rect, turn: Rotation = 0): Size {
   return turnSize({ width: w, height: h }, turn);
 }
 
@@ -52,11 +52,6 @@ function strokePath(points: Point[]): string {
   return `M${written(points[0])}${bends.join("")}L${written(points[points.length - 1])}`;
 }
 
-/** SVG path data of absolute M, C and L commands, to stroke with round caps and joins. */
-export function strokesPath(strokes: Point[][]): string {
-  return strokes.map(strokePath).join("");
-}
-
 /** The pen's lines where they lie on the page. */
 export function inkStrokes({ ink, rects: [rect], turn = 0 }: InkMark): Point[][] {
   return ink.strokes.map((stroke) =>
@@ -67,7 +62,7 @@ export function inkStrokes({ ink, rects: [rect], turn = 0 }: InkMark): Point[][]
   );
 }
 
-/** To stroke at `ink.width`. */
+/** SVG path data of absolute M, C and L commands, to stroke at `ink.width` with round ends. */
 export function inkPath(mark: InkMark): string {
-  return strokesPath(inkStrokes(mark));
+  return inkStrokes(mark).map(strokePath).join("");
 }

@@ -8,7 +8,7 @@ import { grow, middleOf, nearestIn } from "../geometry/boxes";
 import { boundsOf, overlapShare, unionOf } from "../geometry/rects";
 import { boxOf, onSameRow, spin } from "../text/lines";
 
-type Snapped = Pick<LineMark, "rects" | "turn">;
+export type Snapped = Pick<LineMark, "rects" | "turn">;
 
 interface PlacedWord {
   line: number;

@@ -7,7 +7,7 @@ import { IconButton } from "@/components/IconButton";
 import { attempt, type MenuItem, showMenu } from "@/components/overlay";
 
 import { useMarks, useVisit, useVisitState } from "../hooks/useVisit";
-import { goTo, setMode } from "../store/visit";
+import { setMode, showMark } from "../store/visit";
 import { sign } from "./dialogs/SignatureSheet";
 import { showThumbnails } from "./dialogs/Thumbnails";
 import { TOOL_ICONS } from "./tools/icons";
@@ -19,9 +19,7 @@ function StepButton({ step }: { step: "undo" | "redo" }) {
   const change = useMarks(step === "undo" ? "done" : "undone").at(-1);
 
   function take() {
-    const mark = change?.after[0] ?? change?.before[0];
-    const page = visit.pages.findIndex(({ id }) => id === mark?.pageId);
-    goTo(visit, { page, rect: mark?.rects[0] });
+    if (change) showMark(visit, change.after[0] ?? change.before[0]);
     void attempt(visit.marks[step]);
   }
 

@@ -49,12 +49,15 @@ export function useColumn(frame: Size) {
   });
   /** The only pages that have views and pictures, which is what keeps memory flat. */
   const [mounted, setMounted] = useState(() => pagesIn(slots, viewOf(resting, frame)));
-  const askedPage = useRef(state.getState().page);
+  const asked = useRef<{ spot: Spot; pose: Pose }>({
+    spot: { page: state.getState().page },
+    pose: resting,
+  });
   const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   function follow(pose: Pose) {
     const view = viewOf(pose, frame);
-    const page = leadingPage(slots, view, askedPage.current);
+    const page = leadingPage(slots, view, asked.current.spot.page);
     state.setState({ page, zoom: pose.scale, inView: partInView(slots[page], view) });
 
     const [shown, near] = [pagesIn(slots, view), pagesIn(slots, grow(view, view.h))];
@@ -76,14 +79,23 @@ export function useColumn(frame: Size) {
 
   const request = useVisitState("request");
   const serve = useEffectEvent((wanted: NonNullable<typeof request>) => {
-    state.setState({ request: null });
     if ("zoom" in wanted) return zoom.scaleTo(wanted.zoom);
-    askedPage.current = wanted.page;
-    zoom.jumpTo(poseFor(wanted, slots, zoom.pose.get(), frame));
+    const pose = confine(poseFor(wanted, slots, zoom.pose.get(), frame), zoom.stage);
+    asked.current = { spot: wanted, pose };
+    zoom.pose.set(pose);
   });
   useEffect(() => {
-    if (request) serve(request);
-  }, [request]);
+    if (!request) return;
+    state.setState({ request: null });
+    serve(request);
+  }, [request, state]);
+
+  // Until the user moves on, the place stays in sight when a bar or the keyboard takes its room.
+  useEffect(() => {
+    const { spot, pose } = asked.current;
+    if (spot.rect && shallow(pose, zoom.pose.get())) serve(spot);
+  }, [frame.height, zoom.pose]);
+
   useEffect(() => () => clearTimeout(restTimer.current), []);
 
   return { slots, zoom, mounted, resting: { view: viewOf(resting, frame), scale: resting.scale } };

@@ -8,6 +8,7 @@ import {
   marksAlong,
   resizeMark,
   shiftMark,
+  type Snapped,
   snapToWords,
 } from "@/core/annotations";
 import { distanceTo, grow, nearestIn } from "@/core/geometry/boxes";
@@ -37,10 +38,27 @@ export const BOX_MARGIN = 6;
 /** In points: a ball pen's line. */
 const PEN_WIDTH = 1.5;
 
+/** In points. OCR's boxes end at the ink, and a bar inside one would touch the letters. */
+const UNDERLINE_GAP = 2;
+
 const NOTHING: Change = { before: [], after: [] };
 
 export function adding({ ctx }: Visit, page: Page, mark: Mark): Change {
   return { before: [], after: [newAnnotation(ctx, page.id, mark)] };
+}
+
+export function lineMark(
+  { state }: Visit,
+  kind: LineMark["kind"],
+  { rects, turn }: Snapped,
+): LineMark {
+  const margin = kind === "underline" ? UNDERLINE_GAP : 0;
+  return {
+    kind,
+    color: state.getState().colors[kind],
+    turn,
+    rects: rects.map((rect) => grow(rect, margin)),
+  };
 }
 
 export function movableAt(visit: Visit, { page, at, dp }: Touch): Annotation | undefined {
@@ -57,12 +75,11 @@ export function handleOf({ x, y, w, h }: Rect, dp: number): Rect {
 
 async function markWords(visit: Visit, { page, at, dp }: Touch, kind: LineMark["kind"]) {
   const lines = await shownLines(visit.ctx.db, page.id);
-  const color = visit.state.getState().colors[kind];
   const onPage = (point: Point) => nearestIn(wholeOf(page), point);
   return (to: Point) => {
     const words = snapToWords(lines, at, to, REACH.word * dp);
     if (!words && to === at) return NOTHING;
-    return adding(visit, page, { kind, color, ...(words ?? draggedBox(onPage(at), onPage(to))) });
+    return adding(visit, page, lineMark(visit, kind, words ?? draggedBox(onPage(at), onPage(to))));
   };
 }
 

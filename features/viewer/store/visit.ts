@@ -119,6 +119,10 @@ export function chooseMark({ state }: Visit, { id, kind }: Annotation): void {
   state.setState({ mode: kind, chosenId: id });
 }
 
+export function showMark(visit: Visit, { pageId, rects }: Annotation): void {
+  goTo(visit, { page: visit.pages.findIndex(({ id }) => id === pageId), rect: rects[0] });
+}
+
 export function showHit(visit: Visit, hit: Hit): void {
   visit.state.setState({ hit });
   goTo(visit, { page: hit.page, rect: hit.rects[0] });

@@ -13,7 +13,7 @@ import type { Page } from "@/types/library";
 import type { Line } from "@/types/text";
 
 import { usePageLines } from "../../hooks/usePageLines";
-import { adding } from "../../store/strokes";
+import { adding, lineMark } from "../../store/strokes";
 import { middleOfView, type Visit } from "../../store/visit";
 
 interface Props {
@@ -30,9 +30,8 @@ function LineSwitch({ visit, page, kind, line }: Props & { line: Line }) {
       mark.kind === kind &&
       mark.rects.some((rect) => atSamePlace(rect, place.rects[0])),
   );
-  const color = visit.state.getState().colors[kind];
   const change = (on: boolean) =>
-    on ? adding(visit, page, { kind, color, ...place }) : { before: marked, after: [] };
+    on ? adding(visit, page, lineMark(visit, kind, place)) : { before: marked, after: [] };
   return (
     <SwitchRow
       flush

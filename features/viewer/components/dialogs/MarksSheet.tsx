@@ -14,7 +14,7 @@ import type { Page } from "@/types/library";
 import type { Line } from "@/types/text";
 
 import { usePageLines } from "../../hooks/usePageLines";
-import { chooseMark, goTo, isMovable, middleOfView, type Visit } from "../../store/visit";
+import { chooseMark, isMovable, middleOfView, showMark, type Visit } from "../../store/visit";
 import { TOOL_ICONS } from "../tools/icons";
 
 interface Props {
@@ -44,7 +44,7 @@ function MarkRow({ visit, page, mark, onClose }: Props & { mark: Annotation }) {
 
   function choose() {
     chooseMark(visit, mark);
-    goTo(visit, { page: page.index, rect: mark.rects[0] });
+    showMark(visit, mark);
     onClose();
   }
 

@@ -15,7 +15,7 @@ import { sayError } from "@/services/language";
 import type { Annotation, TextMark } from "@/types/annotations";
 import type { Page } from "@/types/library";
 
-import { chooseMark, type PagePoint, type Visit } from "../../store/visit";
+import { chooseMark, type PagePoint, showMark, type Visit } from "../../store/visit";
 
 type Note = Annotation & TextMark;
 
@@ -44,6 +44,7 @@ function NoteDialog({ visit, page, original, onClose }: Props) {
     await visit.marks.make({ before: isNew ? [] : [original], after: [laidOut] });
     visit.state.setState(({ colors }) => ({ fontSize, colors: { ...colors, text: color } }));
     chooseMark(visit, laidOut);
+    showMark(visit, laidOut);
     onClose();
   }
 

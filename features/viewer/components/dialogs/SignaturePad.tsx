@@ -41,6 +41,7 @@ export function SignaturePad({ onClose }: { onClose(kept?: InkMark): void }) {
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)
+    .shouldCancelWhenOutside(true)
     .onBegin(({ x, y }) => setStrokes((old) => [...old, [{ x, y }]]))
     .onUpdate((finger) =>
       setStrokes((old) =>

@@ -43,6 +43,7 @@ function SharpPart({ index, column: { slots, zoom, resting }, area }: Props & { 
           zoom={zoom}
           place={rectInColumn(slots[index], part.area)}
           sharpAt={part.sharpAt}
+          style={styles.part}
         >
           <PagePicture uri={part.uri} onLoad={() => setDecoded(part)} />
         </Pinned>
@@ -94,6 +95,8 @@ export function PageSheet({ index, column }: Props) {
 }
 
 const styles = StyleSheet.create({
-  paper: { justifyContent: "center", backgroundColor: FIXED.white },
+  paper: { justifyContent: "center", backgroundColor: FIXED.white, pointerEvents: "box-only" },
+  // A touch would be lost with a picture that is replaced under it.
+  part: { pointerEvents: "none" },
   failure: { margin: SPACE.md },
 });

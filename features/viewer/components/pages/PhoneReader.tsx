@@ -1,7 +1,7 @@
 // The platform's own PDF view. It stays mounted under the page list, since taking it away while
 // it draws can crash Android.
 import { useEffect, useRef, useState } from "react";
-import { View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 
 import type { ReaderHandle } from "@/types/device";
 
@@ -20,6 +20,14 @@ export function PhoneReader({ covered }: { covered: boolean }) {
     reader.current?.goTo(request.page);
     state.setState({ request: null });
   }, [covered, request, state]);
+
+  // Only the page list gives a screen reader the text of each page.
+  useEffect(() => {
+    const hear = (speaking: boolean) => speaking && state.setState({ listed: true });
+    void AccessibilityInfo.isScreenReaderEnabled().then(hear);
+    const listening = AccessibilityInfo.addEventListener("screenReaderChanged", hear);
+    return () => listening.remove();
+  }, [state]);
 
   function report(news: Partial<VisitState>) {
     if (!state.getState().listed) state.setState(news);

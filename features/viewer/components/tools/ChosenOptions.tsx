@@ -7,7 +7,7 @@ import type { Page } from "@/types/library";
 
 import { type BarAction, BarButtons, OptionsBar } from "./OptionsBar";
 import { useVisit } from "../../hooks/useVisit";
-import { goTo, setMode } from "../../store/visit";
+import { setMode, showMark } from "../../store/visit";
 import { editNote } from "../dialogs/NoteDialog";
 
 const WAYS = [
@@ -28,7 +28,7 @@ export function ChosenOptions({ mark, page }: { mark: Annotation; page: Page }) 
   const visit = useVisit();
 
   function become(changed: Annotation) {
-    goTo(visit, { page: page.index, rect: changed.rects[0] });
+    showMark(visit, changed);
     return visit.marks.make({ before: [mark], after: [changed] });
   }
 

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { exportDocument, shareDocuments } from "@/components/export";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Touchable, type TouchableProps } from "@/components/Touchable";
 import { COLUMN, FIXED, SPACE } from "@/constants/theme";
 
 import { TOOL_ICONS } from "./icons";
@@ -20,34 +20,22 @@ const MODES = ["highlight", "underline", "text", "eraser", "search"] as const;
 /** In dp. With less, eight targets and their labels need two rows. */
 const ONE_ROW = 360;
 
-interface Props {
+interface ToolProps {
   name: keyof typeof TOOL_ICONS;
+  /** Absent for a tool that does not stay on. */
   on?: boolean;
   onPress(): void;
 }
 
-function ToolButton({ name, on, onPress }: Props) {
+function ToolButton({ name, on, onPress, style }: ToolProps & Pick<TouchableProps, "style">) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
   const color = on ? FIXED.white : FIXED.onBar;
   return (
-    <Touchable
-      aria-expanded={on}
-      onPress={() => onPress()}
-      style={[
-        styles.tool,
-        width < ONE_ROW * Math.max(1, fontScale) && styles.quarter,
-        on && styles.on,
-      ]}
-    >
-      <Icon name={TOOL_ICONS[name]} color={color} />
-      <Text
-        size={11}
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.6}
-        style={styles.label}
-      >
+    <Touchable aria-expanded={on} onPress={() => onPress()} style={[styles.tool, style]}>
+      <View style={[styles.pill, on && styles.on]}>
+        <Icon name={TOOL_ICONS[name]} size={20} color={color} />
+      </View>
+      <Text size={11} color={color} numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
         {t(`viewer.tools.${name}`)}
       </Text>
     </Touchable>
@@ -57,28 +45,34 @@ function ToolButton({ name, on, onPress }: Props) {
 export function Toolbar() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const twoRows = width < ONE_ROW * Math.max(1, fontScale);
   const visit = useVisit();
   const mode = useVisitState("mode");
-  const { ctx, document } = visit;
+  const documentId = visit.document.id;
+
+  const tools: ToolProps[] = [
+    ...MODES.map((name) => ({
+      name,
+      on: name === mode,
+      onPress: () => setMode(visit, name === mode ? null : name),
+    })),
+    { name: "ocr", onPress: () => navigation.navigate("OcrResult", { documentId }) },
+    { name: "share", onPress: () => shareDocuments(visit.ctx, [documentId]) },
+    { name: "export", onPress: () => exportDocument(visit.ctx, documentId) },
+  ];
   return (
     <View style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
       <View style={styles.column}>
         {mode !== null && mode !== "search" && <ToolOptions tool={mode} />}
-        <View role="toolbar" aria-label={t("viewer.tools.title")} style={styles.tools}>
-          {MODES.map((name) => (
-            <ToolButton
-              key={name}
-              name={name}
-              on={name === mode}
-              onPress={() => setMode(visit, name === mode ? null : name)}
-            />
+        <View
+          role="toolbar"
+          aria-label={t("viewer.tools.title")}
+          style={[styles.tools, twoRows && styles.wrapped]}
+        >
+          {tools.map((tool) => (
+            <ToolButton key={tool.name} {...tool} style={twoRows && styles.quarter} />
           ))}
-          <ToolButton
-            name="ocr"
-            onPress={() => navigation.navigate("OcrResult", { documentId: document.id })}
-          />
-          <ToolButton name="share" onPress={() => shareDocuments(ctx, [document.id])} />
-          <ToolButton name="export" onPress={() => exportDocument(ctx, document.id)} />
         </View>
       </View>
     </View>
@@ -88,9 +82,11 @@ export function Toolbar() {
 const styles = StyleSheet.create({
   bar: { alignItems: "center", backgroundColor: FIXED.bar },
   column: { width: "100%", maxWidth: COLUMN },
-  tools: { flexDirection: "row", flexWrap: "wrap", paddingVertical: SPACE.xs },
-  tool: { flexGrow: 1, minHeight: 48, alignItems: "center", borderRadius: 10 },
+  tools: { flexDirection: "row", paddingVertical: SPACE.xs },
+  wrapped: { flexWrap: "wrap" },
+  tool: { flexGrow: 1, flexShrink: 1, minHeight: 48, alignItems: "center" },
   quarter: { flexBasis: "24%" },
+  pill: { paddingVertical: SPACE.xs, paddingHorizontal: 10, borderRadius: 14 },
   on: { backgroundColor: FIXED.barActive },
-  label: { letterSpacing: -0.3 },
+  label: { letterSpacing: -0.45 },
 });
