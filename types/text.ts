@@ -36,7 +36,7 @@ export interface OcrBlock extends Rect {
 export type Paragraph = Pick<OcrBlock, "lang" | "confidence" | "lines">;
 
 /** A page's text as the user typed it, and its words laid on the page. */
-export interface Correction {
+interface Correction {
   text: string;
   lines: Line[];
 }

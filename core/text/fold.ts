@@ -3,7 +3,7 @@
 const PLAIN = /^[a-z0-9]*$/i;
 
 /** Joiners and all else that leaves no ink; Latin accents; the nukta, and with it eyelash ra. */
-const IGNORED = /[\s\p{Cc}\p{Cf}\p{Cs}\u0300-\u036f\u093c\ufffd-\uffff]/gu;
+const IGNORED = /[\s\p{Cc}\p{Cf}\p{Cs}\u0300-\u036f\u093c\ufffe\uffff]/gu;
 
 /** In order, on decomposed text. */
 const RULES: [RegExp, string][] = [

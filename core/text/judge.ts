@@ -28,6 +28,12 @@ const AGREEMENT = 0.75;
 /** A letter is lost if this many recognised words have it, and the layer lacks most of them. */
 const LOST_LETTER = { words: 5, agreement: 0.4 };
 
+/** A glyph in a word that the font maps to no letter, as is common with the "fi" ligature. */
+const UNMAPPED = /[\p{L}\p{M}][\ufffd\p{Co}]|\ufffd\p{Ll}/u;
+
+/** Once may be a footnote's mark. */
+const losesGlyphs = (words: Word[]) => words.filter(({ text }) => UNMAPPED.test(text)).length > 1;
+
 function isGarbled({ words }: Line): boolean {
   const letters = spell(words).match(/[\p{L}\p{Co}\ufffd]/gu)?.length ?? 0;
   return letters >= GARBLED_LINE.letters && plausibility(words) < GARBLED_LINE.plausibility;
@@ -41,6 +47,7 @@ export function isPlainlySound({ lines, pictureShare }: PageText, { height }: Si
     words.some(({ box }) => box.y + box.h > MARGIN * height && box.y < (1 - MARGIN) * height) &&
     !words.some(({ text }) => hasDevanagari(text)) &&
     plausibility(words) >= PLAUSIBLE &&
+    !losesGlyphs(words) &&
     !lines.some(isGarbled)
   );
 }
@@ -60,6 +67,7 @@ function losesALetter(seen: string[], agreement: (words: string[]) => number): b
 /** Whether what OCR read at the layer's places bears it out. */
 export function isBorneOut(layer: Line[], recognised: Line[]): boolean {
   const words = wordsOf(layer);
+  if (losesGlyphs(words)) return false;
   const devanagari = words.filter(({ text }) => hasDevanagari(text));
   if (devanagari.length > 0 && plausibility(devanagari) < 1 - ILL_FORMED) return false;
 

@@ -6,7 +6,7 @@ import type { Queries } from "../database";
 import { updateDocument } from "../library";
 
 /** "again" reads a page whatever it holds; "afresh" also gives up the user's correction. */
-export type OcrWish = "never" | "ifNeeded" | "again" | "afresh";
+type OcrWish = "never" | "ifNeeded" | "again" | "afresh";
 
 export interface Ticket {
   ticket: number;

@@ -15,7 +15,7 @@ interface Found {
   hits: LibraryHit[];
   /** How many documents match, of which `hits` are the best. */
   total: number;
-  /** Whether pages still wait to be read, so that more may match later. */
+  /** Whether some pages are unread, so that more may match later. */
   unread: boolean;
 }
 
@@ -46,8 +46,7 @@ export async function searchLibrary(
   { signal, limit = USUAL_LIMIT }: { signal?: AbortSignal; limit?: number } = {},
 ): Promise<Found> {
   const { db } = ctx;
-  const unread = (await db.all("SELECT 1 FROM readingQueue WHERE NOT stopped LIMIT 1")).length > 0;
-  if (!canSearch(query)) return { hits: [], total: 0, unread };
+  if (!canSearch(query)) return { hits: [], total: 0, unread: false };
 
   const ranking = await rank(db, await namesOf(ctx)(), termsOf(query), signal);
   const ids = ranking.ids.slice(0, limit);
@@ -58,6 +57,9 @@ export async function searchLibrary(
     [JSON.stringify(ids)],
   );
   const hits = best.map((document) => ({ document, place: places.get(document.id) ?? null }));
+  // Pages that nobody asked to read take longer to look for, and matter only when nothing is found.
+  const pending = hits.length > 0 ? "readingQueue WHERE NOT stopped" : "unreadPages";
+  const unread = (await db.all(`SELECT 1 FROM ${pending} LIMIT 1`)).length > 0;
   return { hits, total: ranking.ids.length, unread };
 }
 

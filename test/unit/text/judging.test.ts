@@ -57,6 +57,7 @@ describe("judging a text layer", () => {
     expect(trusted("भारत सरकार")).toBe(false);
     expect(trusted("Hkkjr ljdkj")).toBe(false);
     expect(trusted(`${ENGLISH}Hkkjr ljdkj dk jkti=`)).toBe(false);
+    expect(trusted(`${ENGLISH}the o\ufffdce keeps this \ufffdle for a year`)).toBe(false);
     expect(trusted("Scanned with a phone", { top: 820 })).toBe(false);
     expect(trusted("Annexure two", { pictureShare: 0.8 })).toBe(false);
   });

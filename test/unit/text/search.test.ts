@@ -1,6 +1,5 @@
 import Sqlite from "better-sqlite3";
 
-import { unindexDocuments } from "@/services/database/unindex";
 import { deleteDocuments } from "@/services/library";
 import { excerptAt, searchDocument, searchLibrary } from "@/services/search";
 import { startApp, testDevice } from "@/test/support/device";
@@ -48,6 +47,7 @@ describe("in a document", () => {
   test("unread pages are counted", async () => {
     const { id } = await addTexts(ctx, "Half", "some text", null, withOcr(""));
     expect(await searchDocument(ctx, id, "invoice")).toEqual({ hits: [], unread: 1 });
+    expect(await searchLibrary(ctx, "invoice")).toEqual({ hits: [], total: 0, unread: true });
   });
 });
 
@@ -97,7 +97,6 @@ describe("in the library", () => {
     const traces = () => ["qxj", "kqz", "पनी"].filter((part) => sqlite.serialize().includes(part));
     expect([traces().length, await names("gopniya")]).toEqual([3, ["Gone"]]);
 
-    await ctx.db.transaction((tx) => unindexDocuments(tx, [id]));
     await deleteDocuments(ctx, [id]);
     expect([traces(), await names("gopniya"), await names("gone")]).toEqual([[], [], []]);
     expect(await names("shabd")).toEqual(["Kept"]);
