@@ -12,8 +12,11 @@ const WEIGHT = {
   lostInk: -9,
   /** Opposite sides are nearly parallel in most photos. */
   taper: -2,
-  /** Paper often fills the photo, and then has no edge to speak for it. */
-  wholePhoto: 5,
+  /**
+   * By how many sides are the photo's own. One edge alone may well be a printed band; and paper
+   * often fills the photo, and then has no edge to speak for it.
+   */
+  frames: [0, 0, 0, -1.5, 5],
 };
 
 /** Counted as kept in every photo, so that specks around a blank page are no great loss. */
@@ -49,7 +52,7 @@ export function chooseCandidate({ subject, sheet }: Scene, candidates: Candidate
       WEIGHT.sheet * (onSheet / area) +
       WEIGHT.lostInk * Math.sqrt(Math.max(0, allInk - ink) / (allInk + SPARE_CELLS)) +
       WEIGHT.taper * (taper(0) + taper(1)) +
-      (tracks.every((track) => track.isFrame) ? WEIGHT.wholePhoto : 0);
+      WEIGHT.frames[tracks.filter((track) => track.isFrame).length];
     return { tracks, area, score: score + inside };
   }
 

@@ -1,6 +1,5 @@
 // What one point of a line says about the line being a side of the page. Each cue runs from 0 to 1.
 // `here` is the line, moved to that point; the page would lie on its right.
-import { clamp } from "@/core/geometry/rects";
 import type { Size } from "@/types/geometry";
 
 import { angleGap, type Edges } from "./edges";
@@ -14,22 +13,18 @@ const WANDER = { pixels: 2, angle: 0.3 };
 const SURE_EDGE = 0.62;
 /** In pixels: clear of the edge's own blur, and still inside a narrow margin. */
 const NEAR = 4;
-/** Past a printed border, a cable or half of a spiral binding. */
+/** Past a printed border or a cable. */
 const FAR = 15;
 /** Past two margins, to the next paragraph. */
 const BEYOND = 64;
 /** A difference of a tenth, in light or in tint, counts a half. */
 const PLAIN_CONTRAST = 0.1;
-/** How much darker a binding is than the paper, and each of its coils than the gap to the next. */
-const COIL = { band: 0.08, ripple: 0.3, halfPitch: 6 };
-/** A facing page is cut off by the photo's rim, within this share of the photo's width. */
-const FACING_PAGE = 0.3;
 
 function saturate(contrast: number): number {
   return contrast > 0 ? contrast / (contrast + PLAIN_CONTRAST) : 0;
 }
 
-function beside(plane: Plane, { x, y, dx, dy }: Line, across: number, cell = 1): number {
+export function beside(plane: Plane, { x, y, dx, dy }: Line, across: number, cell = 1): number {
   return valueAt(plane, (x - across * dy) / cell, (y + across * dx) / cell);
 }
 
@@ -53,20 +48,6 @@ export function edgeAt({ steps, creases }: Scene, here: Line): number {
   const normal = Math.atan2(here.dx, -here.dy);
   const crest = Math.max(crestAt(steps, here, normal), crestAt(creases, here, normal));
   return Math.min(1, crest / SURE_EDGE);
-}
-
-/** A spiral binding does: a dark band that, unlike a cable or a printed bar, ripples. */
-export function coilAt({ light, haze }: Scene, here: Line): number {
-  const band = Math.min(beside(haze, here, FAR), beside(haze, here, -FAR)) - beside(haze, here, 0);
-  if (band <= 0 || isSeen(haze, here, -FACING_PAGE * Math.min(haze.width, haze.height))) return 0;
-  let low = Infinity;
-  let high = 0;
-  for (let along = -COIL.halfPitch; along <= COIL.halfPitch; along++) {
-    const value = valueAt(light, here.x + along * here.dx, here.y + along * here.dy);
-    low = Math.min(low, value);
-    high = Math.max(high, value);
-  }
-  return Math.min(band / COIL.band, 1) * clamp((high - low) / COIL.ripple - 0.5, 0, 1);
 }
 
 /** It is darker outside, and stays so. Beyond a printed border the paper comes back. */

@@ -13,8 +13,8 @@ const EVEN = 3;
 const WHITE = 240;
 /** The share of the rim that must be so. The rest may be a status bar or a band of colour. */
 const MOST_OF_RIM = 0.6;
-/** No hand holds a camera square to within a quarter of a degree on all four sides. */
-const SQUARE = 0.0045;
+/** No hand holds a camera square to within one pixel in a thousand. */
+const SQUARE = 0.001;
 
 function rimOf(light: Plane): number[] {
   return Array.from({ length: SAMPLES }, (_, at) => (at + 0.5) / SAMPLES).flatMap((along) =>

@@ -13,7 +13,7 @@ const LEAST_GAIN = 1.15;
 /** In pixels: a fraction of a small letter's height. */
 const ROW = 3;
 /** From about two lines of print, to as many as sharpen the answer. */
-const DOTS = { least: 300, tried: 40_000 };
+const DOTS = { least: 300, tried: 16_000 };
 /** Specks that may be cut off. One letter has more. */
 const STRAY_DOTS = 3;
 
@@ -58,14 +58,14 @@ function stripes(dots: Point[], angle: number, reach: number): number {
 
 /** The page may still lie on its side, so its lines are looked for both ways. */
 function findSkew(dots: Point[], reach: number): number {
-  const strength = (angle: number) =>
-    Math.max(stripes(dots, angle, reach), stripes(dots, angle + Math.PI / 2, reach));
-  let best = { angle: 0, strength: LEAST_GAIN * strength(0) };
-  for (let angle = -SKEW.most; angle <= SKEW.most; angle += SKEW.step) {
-    const next = { angle, strength: strength(angle) };
-    if (next.strength > best.strength) best = next;
-  }
-  return best.angle;
+  const search = (around: number, step: number, steps: number) =>
+    Array.from({ length: 2 * steps + 1 }, (_, at) => around + (at - steps) * step)
+      .map((angle) => ({ angle, strength: stripes(dots, angle, reach) }))
+      .reduce((best, next) => (next.strength > best.strength ? next : best));
+  const [lying, standing] = [0, Math.PI / 2].map((way) => search(way, SKEW.most / 8, 8));
+  const [way, rough] = lying.strength > standing.strength ? [0, lying] : [Math.PI / 2, standing];
+  const { angle, strength } = search(rough.angle, SKEW.step, 3);
+  return strength > LEAST_GAIN * stripes(dots, way, reach) ? angle - way : 0;
 }
 
 /** The turned crop stays inside the paper, so no table shows. It is given up if it would cut ink. */

@@ -7,11 +7,17 @@ import { findCandidates } from "./candidates";
 import { chooseCandidate } from "./choice";
 import { isFlatCopy } from "./flatCopy";
 import { levelCorners } from "./level";
-import { cornersOf, lineThrough } from "./line";
+import { cornersOf, type Line, lineThrough } from "./line";
 import { lightOf, type Plane } from "./plane";
 import { refineSide, squareOff } from "./refine";
 import { SHRINK, surveyScene } from "./scene";
 import { findWriting } from "./writing";
+
+/** The top is the side that runs most nearly to the right, so that cropping turns nothing. */
+function fromTop(sides: Line[]): Line[] {
+  const top = sides.findIndex((side) => sides.every(({ dx }) => dx <= side.dx));
+  return [...sides.slice(top), ...sides.slice(0, top)];
+}
 
 function findCorners(pixels: ImageData, light: Plane): Quad | null {
   const writing = findWriting(light);
@@ -26,7 +32,7 @@ function findCorners(pixels: ImageData, light: Plane): Quad | null {
     const to = rough[(at + 1) % 4];
     return isFrame[at] ? lineThrough(from, to) : refineSide(pixels, from, to);
   });
-  const corners = cornersOf(squareOff(sides, isFrame));
+  const corners = cornersOf(fromTop(squareOff(sides, isFrame)));
   return isFlatCopy(light, corners) ? null : levelCorners(corners, light, writing);
 }
 

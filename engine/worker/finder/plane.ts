@@ -5,9 +5,6 @@ export interface Plane extends Size {
   data: Float32Array;
 }
 
-/** Added before the logarithm, so that the noise in a black table does not pass for a pattern. */
-const BLACK = 24;
-
 export function emptyPlane({ width, height }: Size): Plane {
   return { width, height, data: new Float32Array(width * height) };
 }
@@ -35,42 +32,29 @@ export function totalOf({ data }: Plane): number {
 /** From 0 to 255. */
 export function lightOf(pixels: ImageData): Plane {
   const plane = emptyPlane(pixels);
-  const [rgba, light] = [pixels.data, plane.data];
-  for (let i = 0; i < light.length; i++) {
-    light[i] = (77 * rgba[4 * i] + 150 * rgba[4 * i + 1] + 29 * rgba[4 * i + 2]) >> 8;
+  const rgba = new Int32Array(pixels.data.buffer);
+  const light = plane.data;
+  for (let at = 0; at < light.length; at++) {
+    const pixel = rgba[at];
+    light[at] = (77 * (pixel & 255) + 150 * ((pixel >> 8) & 255) + 29 * ((pixel >> 16) & 255)) >> 8;
   }
   return plane;
 }
 
-/**
- * Red, green and blue, each averaged over squares of `factor` pixels. They are logarithms, so an
- * edge is the same step in a shadow as in full light.
- */
-export function shrinkColours(pixels: ImageData, factor: number, negative: boolean): Plane[] {
-  const { data, width, height } = pixels;
-  const logOfSum = Float32Array.from({ length: 255 * factor ** 2 + 1 }, (_, sum) => {
-    const level = sum / factor ** 2;
-    return Math.log(BLACK + (negative ? 255 - level : level));
-  });
-  const size = { width: Math.floor(width / factor), height: Math.floor(height / factor) };
-  const [red, green, blue] = [emptyPlane(size), emptyPlane(size), emptyPlane(size)];
-  for (let y = 0, at = 0; y < size.height; y++) {
-    for (let x = 0; x < size.width; x++, at++) {
-      let r = 0;
-      let g = 0;
-      let b = 0;
-      for (let row = y * factor; row < (y + 1) * factor; row++) {
-        const start = 4 * (row * width + x * factor);
-        for (let i = start; i < start + 4 * factor; i += 4) {
-          r += data[i];
-          g += data[i + 1];
-          b += data[i + 2];
-        }
-      }
-      red.data[at] = logOfSum[r];
-      green.data[at] = logOfSum[g];
-      blue.data[at] = logOfSum[b];
+/** Blends each pixel with those `reach` above and below it, and then to its left and right. */
+export function soften({ data, width, height }: Plane, reach = 1): Plane {
+  const soft = new Float32Array(data.length);
+  const row = new Float32Array(width + 2 * reach);
+  for (let y = 0, start = 0; y < height; y++, start += width) {
+    const above = start - Math.min(reach, y) * width;
+    const below = start + Math.min(reach, height - 1 - y) * width;
+    for (let x = 0; x < width; x++) {
+      row[reach + x] = data[above + x] + 2 * data[start + x] + data[below + x];
+    }
+    row.fill(row[reach], 0, reach).fill(row[reach + width - 1], reach + width);
+    for (let x = 0; x < width; x++) {
+      soft[start + x] = (row[x] + 2 * row[x + reach] + row[x + 2 * reach]) / 16;
     }
   }
-  return [red, green, blue];
+  return { width, height, data: soft };
 }

@@ -1,9 +1,9 @@
 // What the finder sees in a photo, before it looks for any shape.
 import type { Size } from "@/types/geometry";
 
+import { logsOf, negativeOf, shrinkColours, wipeStrokes } from "./colours";
 import { type Edges, findEdges, findValleys } from "./edges";
-import { soften, wipeStrokes } from "./filters";
-import { emptyPlane, type Plane, shrinkColours, valueAt } from "./plane";
+import { emptyPlane, type Plane, soften, valueAt } from "./plane";
 import { findSheet } from "./sheet";
 import { favourMiddle, type Writing, WRITING_CELL } from "./writing";
 
@@ -62,11 +62,12 @@ function findCreases(light: Plane, writing: Plane): Edges {
 
 /** A dark page with light letters is seen as its negative, so that paper is always light. */
 export function surveyScene(pixels: ImageData, { cells: writing, negative }: Writing): Scene {
-  const colours = shrinkColours(pixels, SHRINK, negative);
-  const ground = lightAndTints(colours.map((colour) => soften(wipeStrokes(colour))));
-  const [, light] = colours;
-  const smooth = soften(light);
-  const haze = soften(smooth, [2, 4]);
+  const small = shrinkColours(pixels, SHRINK);
+  const colours = negative ? negativeOf(small) : small;
+  const wiped = wipeStrokes(colours);
+  const ground = lightAndTints([0, 1, 2].map((channel) => soften(logsOf(wiped, channel))));
+  const light = soften(logsOf(colours, 1));
+  const haze = soften(soften(light, 2), 4);
   const subject = favourMiddle(writing);
   return {
     width: light.width,
@@ -75,7 +76,7 @@ export function surveyScene(pixels: ImageData, { cells: writing, negative }: Wri
     haze,
     ground,
     steps: findEdges(ground),
-    creases: findCreases(smooth, writing),
+    creases: findCreases(light, writing),
     bands: findValleys(haze, BAND),
     sheet: findSheet(ground, subject, CELL),
     writing,

@@ -1,6 +1,5 @@
 // Finds the sheet as a region: whatever the writing can reach without crossing an edge.
-import { soften } from "./filters";
-import { emptyPlane, type Plane } from "./plane";
+import { emptyPlane, type Plane, soften } from "./plane";
 
 /** Shading changes less than this from pixel to pixel, and so costs nothing to cross. */
 const SHADING = 0.008;
@@ -44,7 +43,7 @@ export function findSheet(channels: Plane[], subject: Plane, cell: number): Plan
   const sheet = emptyPlane(channels[0]);
   const { data, width } = sheet;
 
-  const density = soften(subject, [1, 2, 3]).data;
+  const density = soften(soften(soften(subject), 2), 3).data;
   const densest = density.reduce((most, value) => Math.max(most, value));
   data.fill(Infinity);
   density.forEach((value, at) => {

@@ -29,11 +29,11 @@ const CORNER = { length: 20, gap: 4 };
 /** A binding runs through every part of a side, but bold print stops at the margins. */
 const BINDING_PARTS = 7;
 
-function bindingShare({ coil }: Track, from: number, to: number): number {
+function bindingShare({ binding }: Track, from: number, to: number): number {
   const part = (to - from) / BINDING_PARTS;
   let least = part;
   for (let at = 0; at < BINDING_PARTS && least > 0; at++) {
-    least = Math.min(least, lengthWith(coil, from + at * part, from + (at + 1) * part));
+    least = Math.min(least, lengthWith(binding, from + at * part, from + (at + 1) * part));
   }
   return least / part;
 }

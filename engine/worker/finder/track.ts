@@ -1,16 +1,8 @@
 // The cues all along a line, summed up so that any stretch of it can be judged at once.
 import { clamp } from "@/core/geometry/rects";
 
-import {
-  coilAt,
-  edgeAt,
-  isSeen,
-  lighterAt,
-  marginInkAt,
-  outerInkAt,
-  sheetAt,
-  tintedAt,
-} from "./cues";
+import { bindingCue } from "./binding";
+import { edgeAt, isSeen, lighterAt, marginInkAt, outerInkAt, sheetAt, tintedAt } from "./cues";
 import { distanceAlong, type Line, pointOn } from "./line";
 import type { Scene } from "./scene";
 
@@ -43,7 +35,12 @@ export function trackOf(scene: Scene, along: Line, isFrame: boolean) {
     isFrame,
     seen: runningTotals(() => 1),
     edge: runningTotals(edgeAt),
-    coil: runningTotals(coilAt),
+    binding: runningTotals(
+      bindingCue(
+        scene,
+        points.filter((here) => here !== null),
+      ),
+    ),
     lighter: runningTotals(lighterAt),
     tinted: runningTotals(tintedAt),
     sheet: runningTotals(sheetAt),
