@@ -40,7 +40,7 @@ async function print(context, path, lines) {
   const sheet = await context.newPage();
   await sheet.setContent(
     `<style>@font-face{font-family:face;src:url(data:font/ttf;base64,${font})}
-     p{font:16pt face}p+p{break-before:page}</style><p>${lines.join("<p>")}`,
+     p{font:16pt face;padding:4em 1em}p+p{break-before:page}</style><p>${lines.join("<p>")}`,
   );
   await sheet.evaluate(() => document.fonts.ready);
   await sheet.pdf({ path });
@@ -164,6 +164,7 @@ test("documents are starred, filed, merged and deleted together", async ({
   await tick("Report");
   await app.expectAccessible();
   await app.tap("Merge");
+  await expect(row(page, "Cover - merged")).not.toContainText("Reading");
   await fromMenu(page, "Cover - merged", "Select");
   await app.tap("Share");
   const pages = pdfText((await app.sentBy(() => answer(page, "Share"))).file);

@@ -5,18 +5,21 @@ import type { Rect, Rotation } from "@/types/geometry";
 import type { PdfPage } from "./document";
 import { type Pdfium, readFloats, upTo } from "./pdfium";
 
-export interface Character {
+interface Character {
   letter: string;
   box: Rect;
 }
 
 /** The characters that one text object draws in a row, or with no object, a guessed space. */
-export interface Run {
+interface Run {
   object: number | null;
   /** Which way the baseline runs, on the unturned page. */
   turn: Rotation;
   characters: Character[];
 }
+
+type PerCharacter =
+  `FPDFText_${"IsGenerated" | "GetTextObject" | "GetLooseCharBox" | "GetUnicode"}`;
 
 /** PDFium's code for a hyphen at a line's end. */
 const BREAKING_HYPHEN = 2;
@@ -57,19 +60,21 @@ function loadUpright({ lib, page }: PdfPage): number {
 
 export function readRuns(page: PdfPage): Run[] {
   const { lib } = page;
+  // These take only numbers, and the wrapper's conversions cost more than the calls themselves.
+  const wasm = lib.pdfium.wasmExports as typeof lib.pdfium.wasmExports & Pick<Pdfium, PerCharacter>;
   const textPage = loadUpright(page);
   const runs: Run[] = [];
   for (const at of upTo(lib.FPDFText_CountChars(textPage))) {
-    const guessed = lib.FPDFText_IsGenerated(textPage, at);
-    const object = guessed ? null : lib.FPDFText_GetTextObject(textPage, at);
+    const guessed = wasm.FPDFText_IsGenerated(textPage, at);
+    const object = guessed ? null : wasm.FPDFText_GetTextObject(textPage, at);
     if (at === 0 || runs[runs.length - 1].object !== object) {
       runs.push({ object, turn: turnAt(lib, textPage, at), characters: [] });
     }
     const [left, top, right, bottom] = readFloats(lib, 4, (to) =>
-      lib.FPDFText_GetLooseCharBox(textPage, at, to),
+      wasm.FPDFText_GetLooseCharBox(textPage, at, to),
     );
     runs[runs.length - 1].characters.push({
-      letter: letterOf(lib.FPDFText_GetUnicode(textPage, at)),
+      letter: letterOf(wasm.FPDFText_GetUnicode(textPage, at)),
       box: { x: left, y: bottom, w: right - left, h: top - bottom },
     });
   }

@@ -38,7 +38,7 @@ function shareOf(box: Rect, turn: Rotation, at: number, count: number): Rect {
 
 export function readGlyphs(page: PdfPage): Glyph[] {
   const { rotation, show } = viewOf(page);
-  const clusterBoxes = measureClusters(page);
+  let clusterBoxes: Map<number, Rect> | undefined;
   const given = new Set<string>();
   const glyphs: Glyph[] = [];
   let space: Glyph["space"] = "none";
@@ -49,7 +49,7 @@ export function readGlyphs(page: PdfPage): Glyph[] {
       continue;
     }
     const cluster = clusterOf(page.lib, object);
-    const whole = cluster && clusterBoxes.get(cluster);
+    const whole = cluster && (clusterBoxes ??= measureClusters(page)).get(cluster);
     // PDFium may give a cluster's letters again for each text object that draws a part of it.
     const reading = `${cluster} ${characters.map(({ letter }) => letter).join("")}`;
     if (cluster && given.has(reading)) continue;

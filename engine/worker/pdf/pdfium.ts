@@ -5,18 +5,24 @@ import { FOLDERS } from "@/constants/files";
 
 import type { Task } from "../task";
 
-export type Pdfium = WrappedPdfiumModule;
+export interface Pdfium extends WrappedPdfiumModule {
+  /** Room for a call's out-parameters. A page makes thousands of such calls, so it is reused. */
+  answer: number;
+}
+
+/** The largest answer is a matrix. */
+const MATRIX = [0, 0, 0, 0, 0, 0];
 
 export async function startPdfium(task: Task): Promise<Pdfium> {
   const wasm = await task.open(`${FOLDERS.engine}/pdfium.wasm`);
   // Without `locateFile`, the loader works out an address even though it is handed the bytes.
   const lib = await init({ wasmBinary: await wasm.arrayBuffer(), locateFile: (name) => name });
   lib.PDFiumExt_Init();
-  return lib;
+  return { ...lib, answer: place(lib, MATRIX) };
 }
 
 /** Copies a C struct or array of 32-bit members into PDFium's memory. The caller frees it. */
-export function place({ pdfium }: Pdfium, members: number[]): number {
+export function place({ pdfium }: WrappedPdfiumModule, members: number[]): number {
   const address = pdfium.wasmExports.malloc(4 * members.length);
   pdfium.HEAPU32.set(members, address / 4);
   return address;
@@ -36,12 +42,15 @@ export function withPlaced<Result>(
 }
 
 /** The floats that a call writes through its out-parameter; zeros where it writes none. */
-export function readFloats(lib: Pdfium, count: number, call: (address: number) => void): number[] {
-  const zeros = new Array<number>(count).fill(0);
-  return withPlaced(lib, zeros, (address) => {
-    call(address);
-    return zeros.map((_, at) => lib.pdfium.HEAPF32[address / 4 + at]);
-  });
+export function readFloats(
+  lib: Pdfium,
+  count: number,
+  call: (address: number) => void,
+): Float32Array {
+  const start = lib.answer / 4;
+  lib.pdfium.HEAPF32.fill(0, start, start + count);
+  call(lib.answer);
+  return lib.pdfium.HEAPF32.slice(start, start + count);
 }
 
 /** The indexes of what PDFium has counted. A failed count is -1, and gives none. */
