@@ -24,3 +24,19 @@ export const ENCODINGS: Encoding[] = [
 ];
 
 export const SMALLEST_LEVEL = ENCODINGS.length - 1;
+
+/** A thumbnail's size, which any limit allows. */
+export const LAST_RESORT = SMALLEST_LEVEL + 12;
+
+/** Levels past the ladder are only for a page that would outgrow a very coarse photo. */
+export function encodingAt(level: number): Encoding {
+  const rung = ENCODINGS[Math.min(level, SMALLEST_LEVEL)];
+  const shrunk = (side: number) => side * 0.85 ** Math.max(0, level - SMALLEST_LEVEL);
+  return {
+    ...rung,
+    maskSide: shrunk(rung.maskSide),
+    plainSide: shrunk(rung.plainSide),
+    detailSide: shrunk(rung.detailSide),
+    groundSide: shrunk(rung.groundSide),
+  };
+}

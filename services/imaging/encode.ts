@@ -1,5 +1,5 @@
 // Makes a finished page small enough for a PDF.
-import { ENCODINGS, SMALLEST_LEVEL } from "@/constants/encodings";
+import { encodingAt, LAST_RESORT } from "@/constants/encodings";
 import { KB } from "@/constants/limits";
 import { EngineDown } from "@/engine/client";
 import type { EncodedPage } from "@/types/calls/imaging";
@@ -25,10 +25,10 @@ interface Scan {
 async function encodeWithoutEngine(ctx: Context, { path, size, to }: Scan, maxBytes = Infinity) {
   const file = `${to}.jpg`;
   for (let level = 0; ; level++) {
-    const { plainSide, quality } = ENCODINGS[level];
+    const { plainSide, quality } = encodingAt(level);
     const drawn = await ctx.device.images.redraw(path, file, { maxSide: plainSide, quality });
     const bytes = (await ctx.files.size(file)) ?? 0;
-    if (bytes <= maxBytes || level === SMALLEST_LEVEL) {
+    if (bytes <= maxBytes || level === LAST_RESORT) {
       return { size, ground: { ...drawn, path: file }, inks: [], bytes };
     }
   }

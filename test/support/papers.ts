@@ -43,7 +43,7 @@ export const PLACES = {
   red: { x: 50, y: 225, w: 340, h: 40 },
   box: { x: 40, y: 330, w: 515, h: 130 },
   dark: { x: 60, y: 490, w: 150, h: 110 },
-  cheek: { x: 296, y: 550, w: 10, h: 8 },
+  cheek: { x: 272, y: 550, w: 10, h: 8 },
   stamp: { x: 410, y: 500, w: 100, h: 100 },
   blank: { x: 20, y: 690, w: 555, h: 140 },
 };

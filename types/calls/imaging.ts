@@ -40,7 +40,7 @@ export interface EncodeInput {
   plain: boolean;
   /** A rung of ENCODINGS; the first by default. */
   level?: number;
-  /** Goes down the rungs until the page is no larger than this, or none is left. */
+  /** Goes down the rungs, and past the last if it must, until the page is no larger than this. */
   maxBytes?: number;
 }
 

@@ -1,5 +1,5 @@
 // The calls that work on a page's pixels.
-import { ENCODINGS, SMALLEST_LEVEL } from "@/constants/encodings";
+import { encodingAt, LAST_RESORT } from "@/constants/encodings";
 import { wholeQuad } from "@/core/geometry/quads";
 import type { EncodedPage, EncodeInput, ImagingCalls } from "@/types/calls/imaging";
 
@@ -13,8 +13,8 @@ const bytesOf = ({ ground, inks }: Layers) =>
 
 async function encodePage(page: ImageBitmap, input: EncodeInput, task: Task): Promise<EncodedPage> {
   const { to, plain, level = 0, maxBytes = Infinity } = input;
-  const layers = await (plain ? encodePlain : encodeLayers)(page, ENCODINGS[level]);
-  if (bytesOf(layers) > maxBytes && level < SMALLEST_LEVEL) {
+  const layers = await (plain ? encodePlain : encodeLayers)(page, encodingAt(level));
+  if (bytesOf(layers) > maxBytes && level < LAST_RESORT) {
     return encodePage(page, { ...input, level: level + 1 }, task);
   }
 

@@ -6,6 +6,10 @@ import { inCells, luma, type Plane } from "../planes";
 
 const CELLS_A_SIDE = 375;
 
+/** About how many cells these fill, in small print. */
+export const A_LETTER = 6;
+export const A_WORD = 40;
+
 /** A ground this light is bare paper. */
 export const WHITE = 242;
 

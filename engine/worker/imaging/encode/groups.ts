@@ -3,7 +3,7 @@
 /** Further apart than this, two inks look different side by side. */
 const APART = 0.3;
 
-/** A smaller group is where two inks cross. It is about one letter. */
+/** A smaller group is where two inks cross. */
 const FEWEST = 10;
 
 function distance(a: number[], b: number[]): number {

@@ -5,6 +5,7 @@ import type { Size } from "@/types/geometry";
 
 import { encodeJpeg, readPixels } from "../../pixels";
 import { interleave } from "../planes";
+import { A_LETTER, A_WORD } from "./cells";
 import { encodeG4 } from "./g4";
 import { isBlank, liftInk } from "./ground";
 import { sortInks } from "./inks";
@@ -22,10 +23,6 @@ const MOST_INKS = 8;
 
 /** With more faint writing than this to its strong writing, a masked page would look patchy. */
 const MOST_FAINT = 0.4;
-
-/** In cells. Less than this is a speck. */
-const A_LETTER = 6;
-const A_WORD = 40;
 
 export interface Layers {
   ground: (Size & { bytes: Uint8Array }) | null;

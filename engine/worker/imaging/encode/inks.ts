@@ -3,6 +3,7 @@ import { hexOf } from "@/core/format/colour";
 import { clamp } from "@/core/geometry/rects";
 
 import { blur, erode, luma, type Plane, type Planes, quantile, sharesOf } from "../planes";
+import { A_WORD } from "./cells";
 import { groupAlike } from "./groups";
 import type { Survey } from "./survey";
 
@@ -86,7 +87,7 @@ export function sortInks(pixels: ImageData, mask: Plane, survey: Survey, ground:
     const isGrey = seen.every((_, c) => total((at) => looks[at][c]) > GREY * group.length);
     const darkestPaper = quantile(
       group.map((at) => survey.paper[inked[at]]),
-      0.002,
+      Math.min(0.5, A_WORD / group.length),
     );
     return inkColour(isGrey ? seen.map(() => Math.min(...seen)) : seen, darkestPaper);
   });

@@ -2,10 +2,10 @@
 import { Canvas, createPicture, Group, Picture } from "@shopify/react-native-skia";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { PixelRatio, StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet } from "react-native";
 import { useDerivedValue } from "react-native-reanimated";
 
-import { useZoom, ZoomFrame, ZoomPill } from "@/components/zoom";
+import { Pinned, useZoom, ZoomFrame, ZoomPill } from "@/components/zoom";
 import { FIXED, SPACE, TARGET } from "@/constants/theme";
 import { fitInto } from "@/core/geometry/rects";
 import { colourAt, drawPage, layOut, type Scene } from "@/services/imaging";
@@ -77,14 +77,19 @@ export function Easel({ scene, frame, recipe, tools, pager, onStrokes, onColour 
   return (
     <>
       <ZoomFrame zoom={zoom} {...touch}>
-        <View accessible role="img" aria-label={t("edit.preview")} style={styles.fill}>
-          <Canvas style={styles.fill}>
-            <Group transform={transform}>
-              <Picture picture={page} />
-              <Picture picture={wet} />
-            </Group>
-          </Canvas>
-        </View>
+        <Canvas style={styles.fill}>
+          <Group transform={transform}>
+            <Picture picture={page} />
+            <Picture picture={wet} />
+          </Group>
+        </Canvas>
+        <Pinned
+          zoom={zoom}
+          place={{ x: SPACE.sm, y: SPACE.sm, w, h }}
+          accessible
+          role="img"
+          aria-label={t("edit.preview")}
+        />
       </ZoomFrame>
       <BrushRing size={tools.size} />
       <ZoomPill scale={scale} onScale={zoom.scaleTo}>
