@@ -4,6 +4,7 @@ import path from "node:path";
 import { unzipSync } from "fflate";
 
 import { Cancelled, explain } from "@/core/jobs";
+import { addPhotos, changeRecipe, draftStore } from "@/services/draft";
 import { breaksSignature } from "@/services/export";
 import { startApp } from "@/test/support/device";
 import {
@@ -16,9 +17,11 @@ import {
   share,
   storeScan,
 } from "@/test/support/exports";
+import { lookAtPdf } from "@/test/support/numbered";
 import { PAPERS, shoot } from "@/test/support/papers";
 import { pagesOf, rawPdf, signedPdf, simplePdf, throughQpdf, words } from "@/test/support/rawPdf";
 import { pdfInfo, pdfPixels, pdfText } from "@/test/support/readers";
+import { scanDocument, startScanner } from "@/test/support/scan";
 
 const letter = shoot(PAPERS.letter, { width: 200, lamp: "white", shadow: 0, grain: 0 });
 const paper = simplePdf([{ content: words("Hello") }]);
@@ -43,6 +46,21 @@ test("two copies under one name both survive, and so does the original", async (
   const kept = (await ctx.files.list("outbox")).filter((file) => file.endsWith("/Twice.pdf"));
   expect(new Set(await Promise.all(kept.map(ctx.files.size))).size).toBe(2);
   expect(paper.equals(await ctx.files.read(document.filePath))).toBe(true);
+});
+
+test("an erased word is in neither the pixels nor the text of what is shared", async () => {
+  const { ctx, photo } = await startScanner();
+  await addPhotos(ctx, [photo(1), photo(2)]);
+  const points = [20, 130].map((x) => ({ x, y: 60 }));
+  const [first] = draftStore(ctx).getState().pages;
+  await changeRecipe(ctx, first.id, { strokes: [{ points, width: 40, color: "#FFFFFF" }] });
+  const file = await share(ctx, await scanDocument(ctx, []));
+  expect(lookAtPdf(file).map(({ box }) => box !== null)).toEqual([false, true]);
+  expect(
+    pdfText(file)
+      .join()
+      .match(/\w+page/g),
+  ).toEqual(["secondpage"]);
 });
 
 test("several documents go as one ZIP, even when their names are cut alike", async () => {
