@@ -26,6 +26,10 @@ export interface Cells extends Size {
   mean: Plane;
 }
 
+export function cellAt({ side, width }: Cells, x: number, y: number): number {
+  return Math.floor(y / side) * width + Math.floor(x / side);
+}
+
 /** Also fills `greys` with each pixel's brightness. */
 export function measureCells({ data, width, height }: ImageData, greys: Plane): Cells {
   const side = Math.max(2, Math.round(longerSide({ width, height }) / CELLS_A_SIDE));

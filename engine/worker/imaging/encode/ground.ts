@@ -4,6 +4,7 @@ import type { Size } from "@/types/geometry";
 
 import { fillGaps } from "../fill";
 import { dilate, invert, type Plane, type Planes, planesOf, sharesOf } from "../planes";
+import { eachInkPixel } from "./mask";
 
 /** A stroke's blurred fringe is about this share of the page's side: a quarter of a millimetre. */
 const FRINGE = 1 / 1100;
@@ -24,11 +25,7 @@ export function liftInk(pixels: ImageData, mask: Plane, maskSize: Size): Planes 
     sharesOf(maskSize.height, size.height),
   ];
   const inked = new Uint8Array(size.width * size.height);
-  for (let y = 0, at = 0; y < maskSize.height; y++) {
-    for (let x = 0, row = rows[y] * size.width; x < maskSize.width; x++, at++) {
-      if (mask[at]) inked[row + columns[x]] = 255;
-    }
-  }
+  eachInkPixel(mask, maskSize, (_, x, y) => (inked[rows[y] * size.width + columns[x]] = 255));
   const clear = invert(dilate(inked, size, Math.ceil(FRINGE * longerSide(size))));
   const [red, green, blue] = channels.map((channel) => {
     const values = new Float32Array(channel);

@@ -3,8 +3,9 @@ import { hexOf } from "@/core/format/colour";
 import { clamp } from "@/core/geometry/rects";
 
 import { blur, erode, luma, type Plane, type Planes, quantile, sharesOf } from "../planes";
-import { A_WORD } from "./cells";
+import { A_WORD, cellAt } from "./cells";
 import { groupAlike } from "./groups";
+import { eachInkPixel } from "./mask";
 import type { Survey } from "./survey";
 
 /** Blur makes thin strokes paler than thick ones, so depth counts for less than hue. */
@@ -27,19 +28,16 @@ const LEAST_CONTRAST = 70;
 function sumCores({ data, width, height }: ImageData, mask: Plane, { greys, cells }: Survey) {
   const sums = [0, 1, 2, 3].map(() => new Float32Array(cells.darkest.length));
   const darkest = erode(cells.darkest, cells, 1);
-  const used = new Uint8Array(darkest.length);
-  for (let y = 0, at = 0; y < height; y++) {
-    for (let x = 0, row = Math.floor(y / cells.side) * cells.width; x < width; x++, at++) {
-      if (!mask[at]) continue;
-      const cell = row + Math.floor(x / cells.side);
-      used[cell] = 1;
-      // The fringe counts a little, so that no cell with ink is left without a colour.
-      const weight = greys[at] < darkest[cell] + CORE ? 1 : 0.05;
-      for (let c = 0; c < 3; c++) sums[c][cell] += weight * data[4 * at + c];
-      sums[3][cell] += weight;
-    }
-  }
-  return { sums, inked: [...used.keys()].filter((cell) => used[cell]) };
+  const inked: number[] = [];
+  eachInkPixel(mask, { width, height }, (at, x, y) => {
+    const cell = cellAt(cells, x, y);
+    if (sums[3][cell] === 0) inked.push(cell);
+    // The fringe counts a little, so that no cell with ink is left without a colour.
+    const weight = greys[at] < darkest[cell] + CORE ? 1 : 0.05;
+    for (let c = 0; c < 3; c++) sums[c][cell] += weight * data[4 * at + c];
+    sums[3][cell] += weight;
+  });
+  return { sums, inked };
 }
 
 function inkColour(seen: number[], darkestPaper: number): string {
@@ -74,11 +72,7 @@ export function sortInks(pixels: ImageData, mask: Plane, survey: Survey, ground:
 
   const numbers = new Uint8Array(sums[3].length);
   groups.forEach((group, index) => group.forEach((at) => (numbers[inked[at]] = index + 1)));
-  for (let y = 0, at = 0; y < pixels.height && groups.length > 1; y++) {
-    for (let x = 0, row = Math.floor(y / cells.side) * cells.width; x < pixels.width; x++, at++) {
-      if (mask[at]) mask[at] = numbers[row + Math.floor(x / cells.side)];
-    }
-  }
+  eachInkPixel(mask, pixels, (at, x, y) => (mask[at] = numbers[cellAt(cells, x, y)]));
 
   return groups.map((group) => {
     const total = (value: (at: number) => number) => group.reduce((sum, at) => sum + value(at), 0);

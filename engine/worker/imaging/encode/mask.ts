@@ -2,6 +2,7 @@
 import type { Size } from "@/types/geometry";
 
 import { erode, type Plane } from "../planes";
+import { cellAt } from "./cells";
 import type { Survey } from "./survey";
 
 /** Where a stroke's edge lies, from the ink nearby (0) to the paper (1). */
@@ -21,7 +22,7 @@ export function cutMask({ greys, cells, paper, maskable }: Survey, { width, heig
   for (let y = 0; y < height; y++) {
     const [up, down] = [width * Math.min(reach, y), width * Math.min(reach, height - 1 - y)];
     const [first, last] = [y * width, (y + 1) * width - 1];
-    let cell = Math.floor(y / cells.side) * cells.width;
+    let cell = cellAt(cells, 0, y);
     for (let start = first; start <= last; start += cells.side, cell++) {
       if (!maskable[cell]) continue;
       const contrast = paper[cell] - ink[cell];
@@ -34,4 +35,14 @@ export function cutMask({ greys, cells, paper, maskable }: Survey, { width, heig
     }
   }
   return mask;
+}
+
+export function eachInkPixel(
+  mask: Plane,
+  { width, height }: Size,
+  visit: (at: number, x: number, y: number) => void,
+): void {
+  for (let y = 0, at = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, at++) if (mask[at]) visit(at, x, y);
+  }
 }

@@ -28,7 +28,8 @@ const sum = (cells: number[], value: (at: number) => number) =>
 
 /** Gives the paper the cuts beside it that are no darker than it: creases and shadows' edges. */
 function widenPaper(paper: Plane, ground: Ground, lit: Float32Array[]): void {
-  const near = dilate(paper, ground, ACROSS);
+  // All of a cut with paper on both sides, but only the nearer half of one around a picture.
+  const near = erode(dilate(paper, ground, ACROSS), ground, ACROSS / 2);
   const darkest = ground.channels.map((channel) =>
     erode(
       paper.map((bare, at) => (bare ? channel[at] : 255)),
