@@ -1,5 +1,6 @@
 // Makes one reading out of two models': at each place the surer one is kept. Places are words,
 // not whole blocks, since a line may mix scripts that only one of the models can read.
+import type { Rect } from "@/types/geometry";
 import type { RecognisedLine, RecognisedWord } from "@/types/recogniser";
 
 import { atSamePlace, boxOf, keepWords, spell, spin, splitWhere } from "./lines";
@@ -11,6 +12,9 @@ const HEAD_START = 0.5;
 
 /** Words that one model alone saw must beat this, or they are likelier to be specks. */
 const UNOPPOSED = 0.4;
+
+/** A model that gave this share of the other's letters has tried the whole line. */
+const WHOLE_LINE = 0.8;
 
 /** Neighbouring boxes may overlap by this share of a word's width and still be two places. */
 const GRAZE = 0.3;
@@ -36,6 +40,8 @@ function advantage(first: RecognisedWord[], second: RecognisedWord[]): number {
 
 function mergeWords({ words: first, turn = 0 }: RecognisedLine, second: RecognisedWord[]) {
   const headStart = HEAD_START * advantage(first, second);
+  // ML Kit's Latin model passes over most Devanagari, which says nothing against those words.
+  const passedOver = spell(second).length < WHOLE_LINE * spell(first).length;
   const inRow = [...first, ...second]
     .map((word) => ({ ...spin(word.box, -turn), word }))
     .sort((a, b) => a.x - b.x);
@@ -47,6 +53,7 @@ function mergeWords({ words: first, turn = 0 }: RecognisedLine, second: Recognis
   return places.flatMap((place) => {
     const isHere = (word: RecognisedWord) => place.some((placed) => placed.word === word);
     const [held, rival] = [first.filter(isHere), second.filter(isHere)];
+    if (rival.length === 0 && passedOver) return held;
     // The models box a thin mark a little apart, and it would be kept twice.
     if (held.length === 0 && !/[\p{L}\p{N}]/u.test(spell(rival))) return [];
     return advantage(held, rival) + headStart > 0 ? rival : held;
@@ -62,7 +69,17 @@ const rated = (line: RecognisedLine): RecognisedLine => ({
   })),
 });
 
-/** `first` is the Devanagari model's, where the models differ in script. */
+/** The box of a sloping line covers its neighbours too, so the nearest word decides. */
+function isOn({ words, turn = 0 }: RecognisedLine, word: RecognisedWord): boolean {
+  const box = spin(word.box, -turn);
+  const distance = ({ x, w }: Rect) => Math.abs(x + w / 2 - box.x - box.w / 2);
+  const nearest = words
+    .map((held) => spin(held.box, -turn))
+    .reduce((best, other) => (distance(other) < distance(best) ? other : best));
+  return atSamePlace(box, { ...nearest, x: box.x, w: box.w });
+}
+
+/** `first` is the Devanagari model's reading, and `second` the Latin one's. */
 export function mergeReadings(first: RecognisedLine[], second: RecognisedLine[]): RecognisedLine[] {
   const rivals = second.map(rated).map((line) => ({ line, box: boxOf(line.words) }));
   const met = new Set<RecognisedWord>();
@@ -71,7 +88,7 @@ export function mergeReadings(first: RecognisedLine[], second: RecognisedLine[])
     const there = rivals
       .filter(({ box }) => overlapShare(box, room) > 0)
       .flatMap((rival) => rival.line.words)
-      .filter((word) => !met.has(word) && atSamePlace(word.box, room));
+      .filter((word) => !met.has(word) && atSamePlace(word.box, room) && isOn(line, word));
     if (there.length === 0) return line;
     there.forEach((word) => met.add(word));
     return { ...line, ...asLine(mergeWords(rated(line), there)) };

@@ -103,6 +103,15 @@ export async function queuePages(tx: Queries, pageIds: string[], ocr: OcrWish): 
   );
 }
 
+/** So that a page which always fails does not keep those after it from being read. */
+export async function sendToBack(db: Queries, ticket: number): Promise<void> {
+  await db.run(
+    `INSERT OR REPLACE INTO readingQueue (pageId, ocr, asked, stopped)
+     SELECT pageId, ocr, asked, stopped FROM readingQueue WHERE ticket = ?`,
+    [ticket],
+  );
+}
+
 /** The tickets stay, so that only `restartTickets` takes the run up again, where it stopped. */
 export async function stopTickets(tx: Queries, documentId: string): Promise<void> {
   const stopped = await tx.run(

@@ -6,7 +6,7 @@ import { type Context, perApp } from "../context";
 import type { Queries } from "../database";
 import { getDocument } from "../library";
 import { deskOf, failAll, failureStore, publishProgress, readingStore } from "./progress";
-import { nextTickets, settleStates, stopTickets, type Ticket } from "./queue";
+import { nextTickets, sendToBack, settleStates, stopTickets, type Ticket } from "./queue";
 import { type Errand, indexLayers, recognisePage } from "./steps";
 import { pages } from "../library/tables";
 
@@ -82,7 +82,7 @@ async function readNext(ctx: Context): Promise<boolean> {
   } catch (error) {
     if (!stop.signal.aborted && (await isCurrent(ctx.db, document))) {
       failureStore(ctx).setState({ [document.id]: explain(error) });
-      await Promise.allSettled([stopReading(ctx, document.id)]);
+      await Promise.allSettled([stopReading(ctx, document.id), sendToBack(ctx.db, first.ticket)]);
     }
   } finally {
     deskOf(ctx).inHand = null;

@@ -1,5 +1,5 @@
 import { isBorneOut, isPlainlySound } from "@/core/text/judge";
-import { spell } from "@/core/text/lines";
+import { moveLines, spell } from "@/core/text/lines";
 import { mergeReadings } from "@/core/text/merge";
 import { lineScore, withoutScraps } from "@/core/text/plausible";
 import { typeset } from "@/test/support/text";
@@ -27,6 +27,19 @@ describe("merging the two models", () => {
     expect(merged(devanagari, read("qradl GST4 PHIB", 0.3, 0.9, 0.4))).toEqual([
       "पावती GST4 क्रमांक",
     ]);
+  });
+
+  test("unsure Devanagari stays where the Latin model saw nothing", () => {
+    expect(merged(read("कर GST", 0.3, 0.5), read("   GST", 1))).toEqual(["कर GST"]);
+  });
+
+  test("sloping lines keep their own words", () => {
+    const lines = ["one two three four five six seven", "red tan green blue pink ash white"];
+    const sloping = (confidence) =>
+      moveLines(typeset(lines.join("\n")), (box) => ({ ...box, y: box.y + box.x / 8 }), 0).map(
+        (line) => ({ ...line, confidence }),
+      );
+    expect(merged(sloping(0.5), sloping(0.9))).toEqual(lines);
   });
 
   test("with no confidence, Devanagari is never given up for likely Latin", () => {

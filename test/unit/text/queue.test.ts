@@ -101,6 +101,16 @@ test("an error fails that document alone, and says why", async () => {
   expect(failureStore(ctx).getState()[id]).toEqual({ key: "errors.noSpace" });
 });
 
+test("Continue leaves the page that failed until last", async () => {
+  const id = await importPages("", "");
+  (await nextCall()).reject(new Error("Unreadable"));
+  await whenRead(ctx, id);
+  await continueReading(ctx, id);
+  await answer("दोन");
+  (await nextCall()).reject(new Error("Unreadable"));
+  expect(await outcome(id)).toEqual(["failed", null, "दोन"]);
+});
+
 test("a run goes on after a restart, but not on a page that keeps killing the app", async () => {
   const id = await importPages("", "");
   await nextCall().then(restart);
