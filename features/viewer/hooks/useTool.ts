@@ -21,7 +21,8 @@ async function tap(visit: Visit, touch: Touch): Promise<void> {
     const stroke = await beginStroke(visit, mode, touch);
     return visit.marks.make(stroke(touch.at));
   }
-  const mark = movableAt(visit, touch);
+  // A short reach, so that the next field of a form can take a note of its own.
+  const mark = movableAt(visit, touch, REACH.word);
   if (mark?.id === chosenId && mark.kind === "text") return editNote(visit, touch.page, mark);
   if (mark) return chooseMark(visit, mark);
   // A tap beside the chosen mark only lets go of it.

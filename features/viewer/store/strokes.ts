@@ -15,7 +15,7 @@ import { distanceTo, grow, nearestIn } from "@/core/geometry/boxes";
 import { wholeOf } from "@/core/geometry/rects";
 import { type Change, newAnnotation } from "@/services/annotations";
 import { shownLines } from "@/services/text";
-import type { Annotation, LineMark, Mark } from "@/types/annotations";
+import type { LineMark, Mark } from "@/types/annotations";
 import type { Point, Rect } from "@/types/geometry";
 import type { Page } from "@/types/library";
 
@@ -61,9 +61,9 @@ export function lineMark(
   };
 }
 
-export function movableAt(visit: Visit, { page, at, dp }: Touch): Annotation | undefined {
+export function movableAt(visit: Visit, { page, at, dp }: Touch, reach: number) {
   const movable = marksOn(visit, page).filter(({ kind }) => isMovable(kind));
-  return markAt(movable, at, REACH.grab * dp);
+  return markAt(movable, at, reach * dp);
 }
 
 export function handleOf({ x, y, w, h }: Rect, dp: number): Rect {
@@ -112,7 +112,7 @@ function moveOrResize(visit: Visit, touch: Touch): Stroke {
     ({ id, rects: [rect] }) =>
       id === chosenId && distanceTo(rect, at) > 0 && distanceTo(handleOf(rect, dp), at) === 0,
   );
-  const mark = byHandle ?? movableAt(visit, touch);
+  const mark = byHandle ?? movableAt(visit, touch, REACH.grab);
   if (!mark) return () => NOTHING;
   chooseMark(visit, mark);
   const [{ w, h }] = mark.rects;
