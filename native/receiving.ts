@@ -72,7 +72,7 @@ export const onReceive: Sharing["onReceive"] = (listener) => {
   let listening = true;
   const collect = () =>
     void takeTurn(async () => {
-      const files = listening ? [...(await collectShared()), ...(await collectOpened())] : [];
+      const files = listening ? [...(await collectOpened()), ...(await collectShared())] : [];
       if (files.length > 0) listener(files);
     });
   const opening = addEventListener("url", collect);

@@ -25,7 +25,8 @@ function bundle(entry: string): string {
     write: false,
     minify: true,
     format: "iife",
-    target: ["chrome90", "safari16.4"],
+    // The first to know the host page's 'wasm-unsafe-eval', and OffscreenCanvas.
+    target: ["chrome97", "safari16.4"],
     logOverride: { "empty-import-meta": "silent" },
   });
   return outputFiles[0].text;

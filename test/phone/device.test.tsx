@@ -170,6 +170,10 @@ test("a passcode is enough for the lock, which hides the app from the switcher",
 
   await lock.hideFromSwitcher(true);
   expect(display).toMatchObject({ secure: android, blur: android ? 0 : 1 });
+  display.secure = false;
+  goThrough("background", "active");
+  await pause();
+  expect(display.secure).toBe(android);
   await lock.hideFromSwitcher(false);
   expect(display).toMatchObject({ secure: false, blur: 0 });
 });

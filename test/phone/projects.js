@@ -1,7 +1,6 @@
 // Runs each test of this folder under Expo's Android preset and under its iOS one.
 module.exports = ["android", "ios"].map((platform) => {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const caller = { name: "metro", bundler: "jest", platform };
   return {
     ...preset,
     displayName: platform,
@@ -9,9 +8,8 @@ module.exports = ["android", "ios"].map((platform) => {
     // Without it, Reanimated looks for a UI thread.
     resolver: "react-native-worklets/jest/resolver",
     transform: {
-      "\\.(html|script|ttf)$": "<rootDir>/test/phone/assetPath.js",
+      "\\.([jt]sx?|html|script|ttf)$": ["<rootDir>/test/phone/transform.js", { platform }],
       ...preset.transform,
-      "\\.[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"], caller }],
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace("|expo|", "|expo|@shopify|reanimated-color-picker|"),

@@ -78,8 +78,8 @@ export const imageManipulator = {
 };
 
 const READINGS = {
-  Latin: ["Tax invoice for the month"],
-  Devanagari: ["Tax invoice for the month", "क्षेत्र किंमत"],
+  Latin: ["Tax invoice"],
+  Devanagari: ["Tax invoice", "क्षेत्र किंमत"],
 };
 
 function lineOf(text, row) {

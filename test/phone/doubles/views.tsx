@@ -1,6 +1,7 @@
 // The native views: expo-camera's, react-native-pdf's and react-native-webview's.
 import fs from "node:fs";
 
+import { createCanvas, loadImage } from "@napi-rs/canvas";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from "react";
 import { View } from "react-native";
 
@@ -18,6 +19,15 @@ function useStart(start) {
 
 export const cameraPermission = { status: "undetermined", answer: "granted" };
 
+/** Small, since Skia draws it without a GPU here. */
+async function smallPhoto() {
+  const canvas = createCanvas(450, 600);
+  canvas
+    .getContext("2d")
+    .drawImage(await loadImage(fs.readFileSync("dev/public/samples/invoice.jpg")), 0, 0, 450, 600);
+  return canvas.encode("jpeg");
+}
+
 function CameraView({ ref, ...props }) {
   const ready = useRef(false);
   useStart(() => {
@@ -27,7 +37,7 @@ function CameraView({ ref, ...props }) {
   useImperativeHandle(ref, () => ({
     async takePictureAsync() {
       if (!ready.current) return new Promise(() => {});
-      const jpeg = fs.readFileSync("dev/public/samples/invoice.jpg");
+      const jpeg = await smallPhoto();
       return !android && jpeg.length > disk.free ? {} : { uri: cached("Camera", jpeg) };
     },
   }));

@@ -1,0 +1,111 @@
+// The whole app, from index.ts, on the doubles. The tests are steps of one visit, in order.
+import fs from "node:fs";
+import path from "node:path";
+
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
+
+import { android, filesBelow, folders, pathOf, storeIn } from "./doubles/handset";
+import { openWith, shareSheet, willPickDocument } from "./doubles/otherApps";
+import { display, tapNotification, tray } from "./doubles/system";
+import { pdfLoads } from "./doubles/views";
+import { launch, pressBack, see, tap, until } from "./launch";
+import { checkWorklets } from "./worklets";
+import { pdfFaults, pdfText } from "../support/readers";
+
+const NAME = "fax [7] पावती";
+
+const theirs = (name) =>
+  storeIn(folders.storage, name, fs.readFileSync(`dev/public/samples/${name}`));
+const goBack = () => (android ? pressBack() : tap("Back"));
+const nativeView = (name) => screen.queryByTestId(name, { includeHiddenElements: true });
+
+jest.setTimeout(300_000);
+
+test("a scan is saved, read and shared, and the camera is let go", async () => {
+  launch();
+  expect(display.splash).toBe(true);
+  await until(() => screen.getByText("No documents yet"));
+  expect(display.splash).toBe(false);
+
+  await tap("Scan", "tab");
+  await tap("Take photo");
+  await see("Done");
+  await tap("Settings", "tab");
+  expect(nativeView("camera")).toBeNull();
+  await act(async () => tapNotification());
+  await tap("Done");
+  expect(nativeView("camera")).toBeNull();
+
+  await tap("Page 1");
+  await see(/^The page/, "img");
+  await tap("Crop");
+  await see(/^The photo/, "img");
+  await goBack();
+  await see("Crop");
+  await goBack();
+
+  await tap("Save");
+  fireEvent.changeText(await until(() => screen.getByLabelText("Name")), NAME);
+  await tap("Save");
+  await tap("OCR");
+  await until(() => screen.getByText(/क्षेत्र किंमत/));
+  await goBack();
+
+  await tap("Share");
+  await see("Close");
+  await tap("Share");
+  await until(() => expect(shareSheet.shareAsync).toHaveBeenCalled());
+  const [[uri, { mimeType }]] = shareSheet.shareAsync.mock.calls;
+  const file = pathOf(uri);
+  expect([path.basename(file), mimeType, pdfFaults(file)]).toEqual([
+    `${NAME}.pdf`,
+    "application/pdf",
+    "",
+  ]);
+  expect(pdfText(file)).toEqual([expect.stringContaining("Tax invoice\nक्षेत्र किंमत")]);
+  expect(tray.pending.length).toBeGreaterThan(0);
+  expect(filesBelow(folders.cache)).toEqual([]);
+});
+
+test("an import opens in the phone's reader, which hands over to the page list", async () => {
+  launch();
+  willPickDocument(theirs("Office papers.pdf"));
+  await tap("Import");
+  pdfLoads.mockClear();
+  await tap(/^Office papers/, "link");
+  await see("Highlight");
+  expect(screen.queryByRole("img", { name: /^Page/ })).toBeNull();
+
+  fireEvent(nativeView("reader"), "pageChanged", 2);
+  fireEvent(nativeView("reader"), "scaleChanged", 2);
+  await tap("Highlight");
+  await see(/^Page 2\. \S/, "img");
+  expect(screen.getByText(/^Page 2 of/)).toBeOnTheScreen();
+  expect(nativeView("reader")).not.toBeNull();
+  expect(pdfLoads).toHaveBeenCalledTimes(1);
+
+  if (android) {
+    await pressBack();
+    expect(await see("Highlight")).not.toBeExpanded();
+    await pressBack();
+    await see("Import");
+    expect(BackHandler.exitApp).not.toHaveBeenCalled();
+  }
+});
+
+test("a file from another app opens, and a protected one is refused", async () => {
+  launch();
+  openWith(theirs("Protected.pdf"));
+  await until(() => screen.getByText("This PDF is protected and can't be opened."));
+  await (android ? pressBack() : tap("OK"));
+  openWith(theirs("Scanned notice.pdf"));
+  await until(() => expect(nativeView("reader")).not.toBeNull());
+  expect(screen.getByText("Scanned notice")).toBeOnTheScreen();
+});
+
+test("the worklets of all those screens can run on the UI thread", () => {
+  const { count, faults } = checkWorklets();
+  expect(count).toBeGreaterThan(0);
+  expect(faults).toEqual([]);
+});
