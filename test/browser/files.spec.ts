@@ -102,6 +102,9 @@ test("a PDF is imported, renamed, copied, sorted, shared and deleted", async ({ 
   await fromMenu(page, "Sample Stationery Mart", "Share");
   const { name } = await app.sentBy(() => answer(page, "Share"));
   expect(name).toBe("Sample Stationery Mart.pdf");
+
+  await page.getByRole("searchbox").fill("Office papers");
+  await expect(page.getByText("No matches")).toBeVisible();
 });
 
 test("a long library scrolls to its end, and a search opens on its hit", async ({
@@ -129,7 +132,7 @@ test("a long library scrolls to its end, and a search opens on its hit", async (
   await search.fill("42 BILL");
   await expect(rows(page)).toHaveText([/Bill 42/]);
   await search.fill("zebra");
-  await expect(page.getByText("No matches")).toBeVisible();
+  await expect(page.getByText("Nothing found so far")).toBeVisible();
   await search.fill("किंमत");
   await expect(rows(page)).toHaveText([/Notice.*Page 2.*क्षेत्र आणि किंमत स्पष्ट लिहावी/]);
   await app.expectAccessible();
