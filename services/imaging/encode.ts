@@ -1,7 +1,7 @@
 // Makes a finished page small enough for a PDF.
 import { encodingAt, LAST_RESORT } from "@/constants/encodings";
 import { KB } from "@/constants/limits";
-import { EngineDown } from "@/engine/client";
+import { Cancelled } from "@/core/jobs";
 import type { EncodedPage } from "@/types/calls/imaging";
 import type { Size } from "@/types/geometry";
 import type { Job } from "@/types/jobs";
@@ -40,7 +40,8 @@ export async function encodeScan(ctx: Context, scan: Scan, job?: Job): Promise<E
   try {
     return await ctx.engine.call("encodePage", { path, to, plain, maxBytes }, job);
   } catch (error) {
-    if (error instanceof EngineDown) return encodeWithoutEngine(ctx, scan, maxBytes);
-    throw error;
+    if (error instanceof Cancelled) throw error;
+    // Whatever stopped the engine, the page must still be saved.
+    return encodeWithoutEngine(ctx, scan, maxBytes);
   }
 }

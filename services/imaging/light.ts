@@ -1,8 +1,7 @@
 // How a page is lit. The engine measures it, and a shader divides it out.
 import { AlphaType, ColorType, Skia, type SkImage } from "@shopify/react-native-skia";
 
-import type { Turn } from "@/core/jobs";
-import { EngineDown } from "@/engine/client";
+import { Cancelled, type Turn } from "@/core/jobs";
 import type { Lighting } from "@/types/calls/imaging";
 import type { Quad } from "@/types/geometry";
 
@@ -24,8 +23,8 @@ export async function measureLight(
   try {
     return await engine.call("measureLight", page, turn);
   } catch (error) {
-    if (error instanceof EngineDown) return EVEN_LIGHT;
-    throw error;
+    if (error instanceof Cancelled) throw error;
+    return EVEN_LIGHT;
   }
 }
 

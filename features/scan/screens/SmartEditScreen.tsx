@@ -64,22 +64,21 @@ export function SmartEditScreen({ navigation, route }: ScreenProps<"SmartEdit">)
           </>
         }
       />
-      <PageStage page={page}>
-        {(scene, frame) => (
-          <Easel
-            key={recipe.rotation}
-            scene={scene}
-            frame={frame}
-            recipe={recipe}
-            tools={tools}
-            pager={
-              <Pager index={index} count={pageIds.length} onTurn={(to) => turnTo(pageIds[to])} />
-            }
-            onStrokes={(strokes) => change({ strokes })}
-            onColour={(color) => adjust({ color, tool: "brush" })}
-          />
-        )}
-      </PageStage>
+      <Pager pageIds={pageIds} index={index} onTurn={turnTo}>
+        <PageStage page={page}>
+          {(scene, frame) => (
+            <Easel
+              key={recipe.rotation}
+              scene={scene}
+              frame={frame}
+              recipe={recipe}
+              tools={tools}
+              onStrokes={(strokes) => change({ strokes })}
+              onColour={(color) => adjust({ color, tool: "brush" })}
+            />
+          )}
+        </PageStage>
+      </Pager>
       <ToolPanel tool={tools.tool} onTool={(tool) => adjust({ tool })}>
         {tools.tool === "filter" ? (
           <FilterOptions recipe={recipe} pageIds={pageIds} change={change} tryOut={tryOut} />

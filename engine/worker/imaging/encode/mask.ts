@@ -6,10 +6,10 @@ import { cellAt } from "./cells";
 import type { Survey } from "./survey";
 
 /** Where a stroke's edge lies, from the ink nearby (0) to the paper (1). */
-const EDGE = 0.55;
+const EDGE = 0.52;
 
 /** Sharpening keeps the hairlines and the small loops that the lens has blurred. */
-const SHARPENING = 0.25;
+const SHARPENING = 0.5;
 
 /** A doubtful pixel follows the one above it: edges come out smoother, and G4 codes them shorter. */
 const DOUBT = 0.06;

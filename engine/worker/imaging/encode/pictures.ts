@@ -44,10 +44,10 @@ function isUneven(patch: number[], paper: Plane): boolean {
   );
 }
 
-/** Solid dark that runs out of a picture, as a lock of hair does, is part of it. */
-function withSolidsJoined(pictures: Plane, cells: Cells): Plane {
+/** Solid colour that runs out of a picture, as a lock of hair does, is part of it. */
+function withSolidsJoined(pictures: Plane, cells: Cells, paper: Plane): Plane {
   const solid = dilate(
-    where(cells, (at) => cells.lightest[at] < DARK),
+    where(cells, (at) => cells.lightest[at] < Math.max(DARK, paper[at] - VISIBLE)),
     cells,
     2,
   );
@@ -83,5 +83,5 @@ export function findPictures(cells: Cells, paper: Plane): Plane {
   for (const patch of regionsOf(tinted, cells)) {
     if (isUneven(patch, paper)) for (const at of patch) pictures[at] = 1;
   }
-  return withSolidsJoined(pictures, cells);
+  return withSolidsJoined(pictures, cells, paper);
 }

@@ -1,6 +1,6 @@
 // The page under the finger: it shows a recipe, zooms, and takes strokes or gives a colour.
 import { Canvas, createPicture, Group, Picture } from "@shopify/react-native-skia";
-import { type ReactNode, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { PixelRatio, StyleSheet } from "react-native";
 import { useDerivedValue } from "react-native-reanimated";
@@ -21,13 +21,11 @@ interface Props {
   frame: Size;
   recipe: Recipe;
   tools: Tools;
-  /** Goes between the zoom buttons. */
-  pager: ReactNode;
   onStrokes(strokes: BrushStroke[]): void;
   onColour(color: string): void;
 }
 
-export function Easel({ scene, frame, recipe, tools, pager, onStrokes, onColour }: Props) {
+export function Easel({ scene, frame, recipe, tools, onStrokes, onColour }: Props) {
   const { t } = useTranslation();
   const [scale, setScale] = useState(1);
   const layout = layOut(scene.photoSize, recipe);
@@ -92,9 +90,7 @@ export function Easel({ scene, frame, recipe, tools, pager, onStrokes, onColour 
         />
       </ZoomFrame>
       <BrushRing size={tools.size} />
-      <ZoomPill scale={scale} onScale={zoom.scaleTo}>
-        {pager}
-      </ZoomPill>
+      <ZoomPill scale={scale} onScale={zoom.scaleTo} />
     </>
   );
 }

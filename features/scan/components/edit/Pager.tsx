@@ -1,34 +1,50 @@
-// The previous and next page, on the dark pill over the page.
+// The previous and next page, at the foot of the stage. They stay while a page loads or fails.
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/IconButton";
-import { FIXED } from "@/constants/theme";
+import { FIXED, SPACE, TARGET } from "@/constants/theme";
+
+const WAYS = [
+  { by: -1, side: "left", label: "edit.previous" },
+  { by: 1, side: "right", label: "edit.next" },
+] as const;
 
 interface Props {
+  pageIds: string[];
   index: number;
-  count: number;
-  onTurn(index: number): void;
+  onTurn(pageId: string): void;
+  children: ReactNode;
 }
 
-export function Pager({ index, count, onTurn }: Props) {
+export function Pager({ pageIds, index, onTurn, children }: Props) {
   const { t } = useTranslation();
-  if (count < 2) return null;
   return (
-    <>
-      <IconButton
-        icon="chevron-left"
-        label={t("edit.previous")}
-        color={FIXED.white}
-        disabled={index === 0}
-        onPress={() => onTurn(index - 1)}
-      />
-      <IconButton
-        icon="chevron-right"
-        label={t("edit.next")}
-        color={FIXED.white}
-        disabled={index === count - 1}
-        onPress={() => onTurn(index + 1)}
-      />
-    </>
+    <View style={styles.stage}>
+      {children}
+      {pageIds.length > 1 &&
+        WAYS.map(({ by, side, label }) => (
+          <IconButton
+            key={side}
+            icon={`chevron-${side}`}
+            label={t(label)}
+            color={FIXED.white}
+            disabled={!pageIds[index + by]}
+            onPress={() => onTurn(pageIds[index + by])}
+            style={[styles.button, { [side]: SPACE.sm }]}
+          />
+        ))}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  stage: { flex: 1 },
+  button: {
+    position: "absolute",
+    bottom: SPACE.sm,
+    borderRadius: TARGET,
+    backgroundColor: FIXED.toast,
+  },
+});
