@@ -16,8 +16,9 @@ export class TooLarge extends Refusal {
   constructor(
     name: string,
     readonly smallest: number,
+    key: "export.tooLarge" | "export.farTooLarge" = "export.tooLarge",
   ) {
-    super("export.tooLarge", { name, smallest: formatBytes(smallest) });
+    super(key, { name, smallest: formatBytes(smallest) });
   }
 }
 

@@ -27,6 +27,8 @@ export function createPlanner(weights: Weight[][]) {
 
   return {
     weigh,
+    /** What a page takes at the least if it is kept. */
+    own,
     mayShrink: (at: number) => fairShare[at] > LIGHTEST_PICTURE,
 
     /**

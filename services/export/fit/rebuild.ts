@@ -2,8 +2,9 @@
 import type { Job } from "@/types/jobs";
 
 import { createEncoder, type Picture } from "./encode";
-import { climbDown, type Sized } from "./ladder";
+import { climbDown, type Sized, TooLarge } from "./ladder";
 import { createPlanner } from "./plan";
+import { estimateIfHopeless } from "./sample";
 import type { Context } from "../../context";
 import { type Extract, ifSound, openExtract, picturesOnly } from "../../pdf";
 import { hiddenLines, shownLines } from "../../text";
@@ -18,20 +19,15 @@ type Try = Sized & { plan: Plan };
 /** A better page may also have a further layer, whose dictionary takes about this much. */
 const FRAME_BYTES = 250;
 
-async function extractFor(
-  ctx: Context,
-  order: Order,
-  folder: string,
-  { signal }: Job,
-): Promise<Extract> {
+async function extractFor(ctx: Context, order: Order, folder: string, job: Job): Promise<Extract> {
   const { filePath: path, pageCount, docDate: date } = order.document;
   const indexes = order.pages.map(({ index }) => index);
   const wanted = { path, pageCount, date, indexes, footer: !order.dropsFooter };
-  const direct = await ifSound(openExtract(ctx, wanted, signal));
+  const direct = await ifSound(openExtract(ctx, wanted, job));
   if (direct) return direct;
   const to = `${folder}/rewritten.pdf`;
-  await ctx.engine.call("rewritePdf", { path, to }, { signal });
-  const rewritten = await ifSound(openExtract(ctx, { ...wanted, path: to }, signal));
+  await ctx.engine.call("rewritePdf", { path, to }, { signal: job.signal });
+  const rewritten = await ifSound(openExtract(ctx, { ...wanted, path: to }, job));
   return rewritten ?? picturesOnly(ctx, wanted);
 }
 
@@ -57,12 +53,15 @@ export async function rebuild(
     return { plan, path, bytes: await sizeOf(ctx, path) };
   }
 
+  async function pictureOf(at: number, rung: number): Promise<Picture | null> {
+    if (rung < 0 || !planner.mayShrink(at)) return null;
+    job.onProgress?.({ done: at, total: pages.length });
+    return encode(at, rung);
+  }
+
   async function plansOn(rung: number): Promise<Plan[]> {
     const pictures: Plan = [];
-    for (const at of pages.keys()) {
-      job.onProgress?.({ done: at, total: pages.length });
-      pictures.push(rung >= 0 && planner.mayShrink(at) ? await encode(at, rung) : null);
-    }
+    for (const at of pages.keys()) pictures.push(await pictureOf(at, rung));
     return planner.plansWith(pictures);
   }
 
@@ -83,6 +82,11 @@ export async function rebuild(
 
   const untouched = await tryRung(-1);
   if (untouched.bytes <= limit) return untouched;
+  const estimate = await estimateIfHopeless(pages.length, limit, async (at) =>
+    Math.min(planner.own[at], (await pictureOf(at, rungs - 1))?.bytes ?? Infinity),
+  );
+  if (estimate) throw new TooLarge(order.document.name, estimate, "export.farTooLarge");
+
   const topBytes = Math.min(untouched.bytes, order.storedBytes);
   const found = await climbDown({ rungs, limit, topBytes, tryRung });
   const spare = limit - found.bytes - FRAME_BYTES * pages.length;

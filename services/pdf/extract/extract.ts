@@ -3,6 +3,7 @@
 import type { PDFDict } from "pdf-lib";
 
 import type { Size } from "@/types/geometry";
+import type { Job } from "@/types/jobs";
 
 import { keptCatalog } from "./catalog";
 import { leaveOut } from "./leaveOut";
@@ -39,7 +40,7 @@ const SHOWN = [...INHERITED, "Contents", "Group", "UserUnit"];
 export async function openExtract(
   ctx: Context,
   wanted: Wanted,
-  signal?: AbortSignal,
+  { signal, onProgress }: Job = {},
 ): Promise<Extract> {
   const pdf = await openReader(ctx.files, wanted.path, signal);
   const all = await readPages(pdf, wanted.pageCount);
@@ -49,6 +50,7 @@ export async function openExtract(
 
   const pages: { dict: PDFDict; parts: Part[] }[] = [];
   for (const { dict: old } of leaves) {
+    onProgress?.({ done: pages.length, total: leaves.length });
     const Resources = await prune(old, await contentsOf(pdf, old));
     const Annots = itemsOf(await pdf.get(old, "Annots")).filter((one) => !swaps.has(one));
     const dict = make.obj({ Type: "Page", ...pick(old, SHOWN), Resources, Annots });

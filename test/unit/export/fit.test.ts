@@ -7,6 +7,7 @@ import { PDFDocument } from "pdf-lib";
 
 import { climbDown } from "@/services/export/fit/ladder";
 import { createPlanner } from "@/services/export/fit/plan";
+import { estimateIfHopeless } from "@/services/export/fit/sample";
 import { sayError } from "@/services/language";
 import { startApp } from "@/test/support/device";
 import {
@@ -119,6 +120,20 @@ test("the search finds the highest rung that fits, however wrong its first guess
         expect(new Set(tryRung.mock.calls.flat()).size).toBe(tryRung.mock.calls.length);
       },
     ),
+  );
+});
+
+test("a long document is refused after a few pages, but only if it surely cannot fit", async () => {
+  const leastOf = jest.fn(async () => 25_000);
+  expect(await estimateIfHopeless(500, 200_000, leastOf)).toBe(12_500_000);
+  expect(leastOf).toHaveBeenCalledTimes(9);
+
+  const sizes = fc.array(fc.nat(50_000), { minLength: 25, maxLength: 60 });
+  await fc.assert(
+    fc.asyncProperty(sizes, async (pages) => {
+      const total = pages.reduce((sum, bytes) => sum + bytes);
+      expect(await estimateIfHopeless(pages.length, total, async (at) => pages[at])).toBeNull();
+    }),
   );
 });
 
