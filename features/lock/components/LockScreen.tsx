@@ -11,6 +11,7 @@ import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { FIXED, SPACE } from "@/constants/theme";
 import { useApp } from "@/hooks/useApp";
+import { useBackButton } from "@/hooks/useBackButton";
 import { useTheme } from "@/hooks/useTheme";
 import { type Gate, unlock } from "@/services/lock";
 
@@ -26,6 +27,8 @@ export function LockScreen({ gate }: { gate: Gate }) {
   } = useMutation({ mutationFn: () => unlock(ctx, gate), networkMode: "always", gcTime: 0 });
   const refused = isError || data === false;
 
+  // Otherwise it would close a dialog or stop a job in the hidden app.
+  useBackButton(true, () => {});
   useEffect(() => {
     Keyboard.dismiss();
     if (ctx.device.system.inForeground()) ask();
