@@ -1,6 +1,7 @@
 // The engine's calls, and the string messages that carry them between the app and the worker.
 import type { ComponentType } from "react";
 
+import type { ArchiveCalls } from "./calls/archive";
 import type { FinderCalls } from "./calls/finder";
 import type { ImagingCalls } from "./calls/imaging";
 import type { PdfCalls } from "./calls/pdf";
@@ -8,7 +9,7 @@ import type { ShapingCalls } from "./calls/shaping";
 import type { Message } from "./messages";
 
 /** Inputs and outputs are plain JSON. Anything large travels as a file, named by its path. */
-export type EngineCalls = PdfCalls & FinderCalls & ImagingCalls & ShapingCalls;
+export type EngineCalls = PdfCalls & FinderCalls & ImagingCalls & ShapingCalls & ArchiveCalls;
 
 export type CallName = keyof EngineCalls;
 export type CallInput<Name extends CallName> = Parameters<EngineCalls[Name]>[0];

@@ -1,12 +1,12 @@
 // Streams stored files into one ordinary ZIP, in flat memory.
-import { Zip, ZipPassThrough } from "fflate";
+import { Zip, type ZipInputFile } from "fflate";
 
 import { createPacer, Refusal } from "@/core/jobs";
 import type { Job } from "@/types/jobs";
 
 import type { Context } from "../context";
 import { requireSpace } from "../storage";
-import { SLICE_BYTES } from "./slices";
+import { checksumOf, SLICE_BYTES } from "./slices";
 
 export interface NewEntry {
   /** Its path inside the archive. */
@@ -47,11 +47,12 @@ export async function writeZip(
 
   let done = 0;
   for (const { name, path, size } of sized) {
-    const entry = new ZipPassThrough(name);
+    const crc = await checksumOf(ctx, path, size, job.signal);
+    const entry: ZipInputFile = { filename: name, size, crc, compression: 0 };
     zip.add(entry);
     for (let offset = 0; offset === 0 || offset < size; offset += SLICE_BYTES) {
       const slice = await ctx.files.read(path, { offset, length: SLICE_BYTES });
-      entry.push(slice, offset + SLICE_BYTES >= size);
+      entry.ondata?.(null, slice as Uint8Array<ArrayBuffer>, offset + SLICE_BYTES >= size);
       job.onProgress?.({ done: (done += slice.length), total });
       await flush();
       await pace();

@@ -87,7 +87,7 @@ export async function unpack(
     if (!entry) throw new Refusal("backup.errors.damaged");
     if (name.endsWith(".json") && entry.size > MAX_RECORD_BYTES)
       throw new Refusal("backup.errors.oversized");
-    await extractEntry(files, { archive, entry, to, onSlice });
+    await extractEntry(ctx, { archive, entry, to, onSlice });
     return to;
   }
 

@@ -39,7 +39,7 @@ export function nodeFiles(root: string): FileStore {
     append: async (file, bytes) => fs.appendFileSync(made(file), bytes),
     copy: (from, to) => fs.promises.copyFile(at(from), made(to)),
     move: async (from, to) => fs.renameSync(at(from), made(to)),
-    remove: async (file) => fs.rmSync(at(file), { recursive: true, force: true }),
+    remove: (file) => fs.promises.rm(at(file), { recursive: true, force: true }),
     async list(folder) {
       const names = fs.existsSync(at(folder))
         ? fs.readdirSync(at(folder), { recursive: true })

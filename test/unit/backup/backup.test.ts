@@ -119,6 +119,7 @@ test("a changed byte anywhere gives the same library, or a named refusal and no 
       fc.integer({ min: 1, max: 255 }),
       async (at, flip) => {
         const ctx = await startApp();
+        ctx.device.engine.start = () => Promise.reject(new Error("No WebView"));
         const refusal = await restoreFrom(ctx, archive.with(at, archive[at] ^ flip)).then(
           () => null,
           sayError,

@@ -48,6 +48,10 @@ testUnderFaults(prepare, {
     changesNothing: true,
     run: (ctx, { imported }) => share(ctx, imported, { maxBytes: 100_000 }),
   },
-  "backing up": { changesNothing: true, run: (ctx) => backUp(ctx, ctx.device.sharing.downloads) },
-  restoring: { run: (ctx, { archive }) => restore(ctx, archive) },
+  "backing up": {
+    usesEngine: true,
+    changesNothing: true,
+    run: (ctx) => backUp(ctx, ctx.device.sharing.downloads),
+  },
+  restoring: { usesEngine: true, run: (ctx, { archive }) => restore(ctx, archive) },
 });

@@ -1,0 +1,5 @@
+// Engine calls for ZIP files.
+
+export interface ArchiveCalls {
+  checksumFile(input: { path: string }): number;
+}
