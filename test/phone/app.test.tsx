@@ -109,3 +109,9 @@ test("the worklets of all those screens can run on the UI thread", () => {
   expect(count).toBeGreaterThan(0);
   expect(faults).toEqual([]);
 });
+
+test("the app ran without what Hermes lacks", () => {
+  expect(Intl.PluralRules.polyfill).toBe(true);
+  expect(() => new TextDecoder("latin1")).toThrow();
+  expect(new AbortController().signal.throwIfAborted).toBeUndefined();
+});
