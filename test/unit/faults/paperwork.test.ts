@@ -53,5 +53,5 @@ testUnderFaults(prepare, {
     changesNothing: true,
     run: (ctx) => backUp(ctx, ctx.device.sharing.downloads),
   },
-  restoring: { usesEngine: true, run: (ctx, { archive }) => restore(ctx, archive) },
+  restoring: { run: (ctx, { archive }) => restore(ctx, archive) },
 });
