@@ -1,7 +1,7 @@
 // Tells whether a page is too blurred to read well, by how abruptly the light bends at its marks.
 import type { Quad } from "@/types/geometry";
 
-import { type Line, sidesOf, spanInside } from "./line";
+import { type Line, pointOn, sidesOf, spanInside } from "./line";
 import type { Plane } from "./plane";
 
 /** A mark bends the light by this many levels over this many pixels. Noise and shadows do not. */
@@ -14,13 +14,14 @@ const CRISP = 0.15;
 const STRONG = 0.042;
 /** Every fifth row says as much as all. */
 const ROW_STEP = 5;
+/** In pixels. The paper's own edge is no mark. */
+const RIM = 12;
 
 function isBlurredAlong({ data, width, height }: Plane, sides: Line[], step: number): boolean {
-  const rim = 2 * MARK.reach;
   const sums = { marks: 0, light: 0, narrow: 0, wide: 0 };
-  for (let y = rim; y < height - rim; y += ROW_STEP) {
+  for (let y = RIM; y < height - RIM; y += ROW_STEP) {
     const { from, to } = spanInside(sides, y, width);
-    for (let at = y * width + from + rim; at < y * width + to - rim; at++) {
+    for (let at = y * width + from + MARK.reach; at < y * width + to - MARK.reach; at++) {
       const bend = data[at - MARK.reach * step] + data[at + MARK.reach * step] - 2 * data[at];
       if (Math.abs(bend) < MARK.bend) continue;
       sums.marks++;
@@ -36,5 +37,6 @@ function isBlurredAlong({ data, width, height }: Plane, sides: Line[], step: num
 
 /** A shaking hand blurs along one direction only. */
 export function isBlurred(light: Plane, page: Quad): boolean {
-  return [1, light.width].some((step) => isBlurredAlong(light, sidesOf(page), step));
+  const sides = sidesOf(page).map((side) => ({ ...side, ...pointOn(side, 0, RIM) }));
+  return [1, light.width].some((step) => isBlurredAlong(light, sides, step));
 }

@@ -11,12 +11,12 @@ const WEIGHT = {
   /** The root of the share of the writing that is cut off. */
   lostInk: -9,
   /** Opposite sides are nearly parallel in most photos. */
-  taper: -2,
+  taper: -2.5,
   /**
-   * By how many sides are the photo's own. One edge alone may well be a printed band; and paper
+   * By how many sides are the photo's own. One or two edges may well be printed; and paper
    * often fills the photo, and then has no edge to speak for it.
    */
-  frames: [0, 0, 0, -1.5, 5],
+  frames: [0, 0, -0.7, -1.5, 5],
 };
 
 /** Counted as kept in every photo, so that specks around a blank page are no great loss. */

@@ -56,6 +56,11 @@ export function lighterAt({ ground: [light] }: Scene, here: Line): number {
   return saturate(beside(light, here, NEAR) - outside);
 }
 
+/** It is lighter outside, as around a tinted box or a picture. */
+export function darkerAt({ ground: [light] }: Scene, here: Line): number {
+  return saturate(beside(light, here, -NEAR) - beside(light, here, NEAR));
+}
+
 /** The two sides differ in tint, which they hardly do at a shadow or a fold. */
 export function tintedAt({ ground }: Scene, here: Line): number {
   const redder = beside(ground[1], here, NEAR) - beside(ground[1], here, -NEAR);

@@ -8,7 +8,8 @@ import type { Handlers } from "../task";
 import { examinePhoto } from "./page";
 import { inkiestPatch } from "./patch";
 import { lightOf } from "./plane";
-import { findWriting, WRITING_CELL } from "./writing";
+import { WRITING_CELL } from "./strokes";
+import { findWriting } from "./writing";
 
 /** Every picture is seen at this many pixels, where a stroke of print is one or two wide. */
 const WORKING_PIXELS = 1200 * 900;

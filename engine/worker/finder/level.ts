@@ -1,9 +1,12 @@
-// Print often sits askew on its paper. This turns the crop until the lines of text are level.
+// Print sits askew on its paper, and receipts are torn at a slant. This moves the corners until
+// the lines of text come out level.
 import { homography, mapQuad, project, trueSize, wholeQuad } from "@/core/geometry/quads";
 import type { Point, Quad } from "@/types/geometry";
 
+import { distanceAcross, sidesOf } from "./line";
 import { type Plane, valueAt } from "./plane";
-import { type Writing, WRITING_CELL } from "./writing";
+import { WRITING_CELL } from "./strokes";
+import type { Writing } from "./writing";
 
 const DEGREE = Math.PI / 180;
 /** No eye sees less than the least. More than the most is a slanting hand, or is meant. */
@@ -16,11 +19,8 @@ const ROW = 3;
 const DOTS = { least: 300, tried: 16_000 };
 /** Specks that may be cut off. One letter has more. */
 const STRAY_DOTS = 3;
-
-function turned({ x, y }: Point, angle: number): Point {
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  return { x: x * cos - y * sin, y: x * sin + y * cos };
-}
+/** Trimming more than a twenty-fifth could reach past the margins, into a picture. */
+const LEAST_KEPT = 0.96;
 
 /** Points on the ink, scattered evenly (Roberts' R2 sequence) so that no grid lines them up. */
 function inkDots(light: Plane, { cells, negative }: Writing): Point[] {
@@ -57,40 +57,49 @@ function stripes(dots: Point[], angle: number, reach: number): number {
 }
 
 /** The page may still lie on its side, so its lines are looked for both ways. */
-function findSkew(dots: Point[], reach: number): number {
+function findSkew(dots: Point[], reach: number): { skew: number; sideways: boolean } {
   const search = (around: number, step: number, steps: number) =>
     Array.from({ length: 2 * steps + 1 }, (_, at) => around + (at - steps) * step)
       .map((angle) => ({ angle, strength: stripes(dots, angle, reach) }))
       .reduce((best, next) => (next.strength > best.strength ? next : best));
   const [lying, standing] = [0, Math.PI / 2].map((way) => search(way, SKEW.most / 8, 8));
-  const [way, rough] = lying.strength > standing.strength ? [0, lying] : [Math.PI / 2, standing];
+  const sideways = standing.strength > lying.strength;
+  const [level, rough] = sideways ? [Math.PI / 2, standing] : [0, lying];
   const { angle, strength } = search(rough.angle, SKEW.step, 3);
-  return strength > LEAST_GAIN * stripes(dots, way, reach) ? angle - way : 0;
+  const sure = strength > LEAST_GAIN * stripes(dots, level, reach);
+  return { skew: sure ? angle - level : 0, sideways };
 }
 
-/** The turned crop stays inside the paper, so no table shows. It is given up if it would cut ink. */
+/**
+ * Only the two sides that run with the text are tilted, which costs a third of the margin that
+ * turning all four would. They tilt inwards, so no table shows, and not at all if that cuts ink.
+ */
 export function levelCorners(corners: Quad, light: Plane, writing: Writing): Quad {
   const { width, height } = trueSize(corners, light);
-  const centred = (w: number, h: number) =>
-    mapQuad(wholeQuad({ width: w, height: h }), ({ x, y }) => ({ x: x - w / 2, y: y - h / 2 }));
-  const within = (w: number, h: number) => (dot: Point) =>
-    2 * Math.abs(dot.x) < w && 2 * Math.abs(dot.y) < h;
-
-  const flatten = homography(corners, centred(width, height));
+  const flat = mapQuad(wholeQuad({ width, height }), ({ x, y }) => ({
+    x: x - width / 2,
+    y: y - height / 2,
+  }));
+  const flatten = homography(corners, flat);
   const dots = inkDots(light, writing)
     .map((dot) => project(flatten, dot))
     // The paper's own edge can pass for ink.
-    .filter(within(width - WRITING_CELL, height - WRITING_CELL));
-  const skew = dots.length < DOTS.least ? 0 : findSkew(dots, Math.hypot(width, height) / 2);
-  if (Math.abs(skew) < SKEW.least) return corners;
+    .filter(
+      ({ x, y }) => Math.min(width - 2 * Math.abs(x), height - 2 * Math.abs(y)) > WRITING_CELL,
+    );
+  if (dots.length < DOTS.least) return corners;
 
-  // The turned rectangle that has one corner on each side of the paper.
-  const [cos, sin] = [Math.cos(skew), Math.abs(Math.sin(skew))];
-  const w = (width * cos - height * sin) / Math.cos(2 * skew);
-  const h = (height * cos - width * sin) / Math.cos(2 * skew);
-  const kept = dots.map((dot) => turned(dot, -skew)).filter(within(w, h));
-  if (dots.length - kept.length > STRAY_DOTS) return corners;
+  const { skew, sideways } = findSkew(dots, Math.hypot(width, height) / 2);
+  const [lineLength, columnLength] = sideways ? [height, width] : [width, height];
+  const slope = Math.tan(skew);
+  const kept = 1 - (Math.abs(slope) * lineLength) / columnLength;
+  if (Math.abs(skew) < SKEW.least || kept < LEAST_KEPT) return corners;
 
-  const toPhoto = homography(centred(width, height), corners);
-  return mapQuad(centred(w, h), (corner) => project(toPhoto, turned(corner, skew)));
+  const levelled = mapQuad(flat, ({ x, y }) =>
+    sideways ? { x: kept * x - slope * y, y } : { x, y: kept * y + slope * x },
+  );
+  const sides = sidesOf(levelled);
+  const cut = dots.filter((dot) => sides.some((side) => distanceAcross(side, dot) < 0));
+  if (cut.length > STRAY_DOTS) return corners;
+  return mapQuad(levelled, (corner) => project(homography(flat, corners), corner));
 }

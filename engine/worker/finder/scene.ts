@@ -5,7 +5,8 @@ import { logsOf, negativeOf, shrinkColours, wipeStrokes } from "./colours";
 import { type Edges, findEdges, findValleys } from "./edges";
 import { emptyPlane, type Plane, soften, valueAt } from "./plane";
 import { findSheet } from "./sheet";
-import { favourMiddle, type Writing, WRITING_CELL } from "./writing";
+import { WRITING_CELL } from "./strokes";
+import { favourMiddle, type Writing } from "./writing";
 
 export interface Scene extends Size {
   /** The photo in grey, sharp and well blurred. */
@@ -34,7 +35,7 @@ export const CELL = WRITING_CELL / SHRINK;
 const TINT_GAIN = 1.5;
 /** Half of each one's width in pixels, and the depth that is plain to see. */
 const CREASE = { reach: 3, plain: 0.025 };
-const BAND = { reach: 11, plain: 0.05 };
+const BAND = { reach: 14, plain: 0.1 };
 /** Amid writing as dense as this, a thin dark line is only a line of text. */
 const AMID_WRITING = 0.4;
 
@@ -67,7 +68,7 @@ export function surveyScene(pixels: ImageData, { cells: writing, negative }: Wri
   const wiped = wipeStrokes(colours);
   const ground = lightAndTints([0, 1, 2].map((channel) => soften(logsOf(wiped, channel))));
   const light = soften(logsOf(colours, 1));
-  const haze = soften(soften(light, 2), 4);
+  const haze = soften(soften(light, 3), 6);
   const subject = favourMiddle(writing);
   return {
     width: light.width,

@@ -8,7 +8,7 @@ const LIGHT_WEIGHT = 0.5;
 /** Beyond a barrier this high, a pixel is as likely off the sheet as on it. */
 const BARRIER = 0.08;
 /** The flood starts wherever writing is at least this dense, against the densest. */
-const SEED_DENSITY = 0.5;
+const SEED_DENSITY = 0.4;
 
 /** What it costs to step into each pixel from the one that comes `back` places before it. */
 function stepCosts([{ data: light }, { data: red }, { data: blue }]: Plane[], back: number) {

@@ -3,21 +3,25 @@ import { lengthWith, type Track } from "./track";
 
 /**
  * Scores are log odds: one more makes a quad about three times as likely. These and the weights in
- * choice.ts were fitted together by logistic regression on photos with known corners, and rounded.
+ * choice.ts come from a logistic regression on photos with known corners, rounded and adjusted.
  */
 const WEIGHT = {
-  edge: 1,
+  edge: 1.2,
   /** A page's edge runs right up to both corners… */
-  corners: 1,
+  corners: 0.8,
   /** …and stops there, while a table's edge or a shadow runs on. */
   overrun: -1.7,
+  /** Makes up for the two sides that run on past a binding, along the facing page. */
+  binding: 2,
   lighter: 2.3,
-  tinted: 1.3,
+  tinted: 1.4,
   unseen: -1.7,
-  marginInk: -6,
-  outerInk: -5,
+  marginInk: -5,
+  outerInk: -4.5,
+  /** Writing on lighter paper outside means that this is a box on a page. */
+  boxed: -7,
   /** The photo's own side is as good as a faint edge. */
-  frame: 0.9,
+  frame: 1,
 };
 
 /** In pixels: a tenth of the photo. */
@@ -55,6 +59,7 @@ export function judgeSide(track: Track, from: number, to: number): number {
   if (edge < LEAST_EDGE) return -Infinity;
   const corners = (edgeFrom(track, from) + edgeFrom(track, to - CORNER.length)) / 2;
   const before = edgeFrom(track, from - CORNER.gap - CORNER.length);
+  const outerInk = Math.sqrt(share(track.outerInk)) * (1 - binding);
 
   // By the square roots, the first trace of a contrast or of ink counts the most.
   return (
@@ -62,9 +67,11 @@ export function judgeSide(track: Track, from: number, to: number): number {
     WEIGHT.corners * Math.max(binding, corners) +
     WEIGHT.overrun * Math.max(before, edgeFrom(track, to + CORNER.gap)) +
     WEIGHT.lighter * Math.max(binding, Math.sqrt(share(track.lighter))) +
+    WEIGHT.binding * binding +
     WEIGHT.tinted * Math.sqrt(share(track.tinted)) +
     WEIGHT.unseen * (1 - seen / (to - from)) +
     WEIGHT.marginInk * share(track.marginInk) * (1 - binding) +
-    WEIGHT.outerInk * Math.sqrt(share(track.outerInk)) * (1 - binding)
+    WEIGHT.outerInk * outerInk +
+    WEIGHT.boxed * outerInk * share(track.darker) ** 2
   );
 }

@@ -2,7 +2,16 @@
 import { clamp } from "@/core/geometry/rects";
 
 import { bindingCue } from "./binding";
-import { edgeAt, isSeen, lighterAt, marginInkAt, outerInkAt, sheetAt, tintedAt } from "./cues";
+import {
+  darkerAt,
+  edgeAt,
+  isSeen,
+  lighterAt,
+  marginInkAt,
+  outerInkAt,
+  sheetAt,
+  tintedAt,
+} from "./cues";
 import { distanceAlong, type Line, pointOn } from "./line";
 import type { Scene } from "./scene";
 
@@ -42,6 +51,7 @@ export function trackOf(scene: Scene, along: Line, isFrame: boolean) {
       ),
     ),
     lighter: runningTotals(lighterAt),
+    darker: runningTotals(darkerAt),
     tinted: runningTotals(tintedAt),
     sheet: runningTotals(sheetAt),
     marginInk: runningTotals(marginInkAt),

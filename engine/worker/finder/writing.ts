@@ -3,6 +3,7 @@
 import { clamp } from "@/core/geometry/rects";
 
 import { emptyPlane, type Plane, planeOf, totalOf, valueAt } from "./plane";
+import { DARK_INK, FAINTEST_INK, type Ink, PALE_INK, strokeShare, WRITING_CELL } from "./strokes";
 
 export interface Writing {
   /** How surely each cell is written on, from 0 to 1. */
@@ -11,31 +12,19 @@ export interface Writing {
   negative: boolean;
 }
 
-const DARK_INK = 1;
-const PALE_INK = -1;
-type Ink = typeof DARK_INK | typeof PALE_INK;
-
 /** The least and most light in each block. */
 type Extremes = { lows: Plane; highs: Plane };
 
-/** About one letter, in pixels. */
-export const WRITING_CELL = 12;
 /** Small enough to fit between two lines of print. */
 const BLOCK = WRITING_CELL / 2;
 /** Plain ground is looked for this many blocks around a cell. */
 const GROUND_REACH = 5;
-/** Paper is looked for this many pixels to each side of a stroke. */
-const STROKE_REACH = 3;
-/** In levels of light. Faint pencil in a shadow stands out by this much; noise does not. */
-const FAINTEST_INK = 12;
-/** A cell with this many stroke pixels each way is full. */
-const FULL_CELL = 3;
 /** Specks stand out about five times as much as the ground's own unevenness; ink, over twelve. */
 const CLEARNESS = { texture: 6, ink: 12 };
 /** Glints and keyboards look like light letters, so those must outnumber the dark ones well. */
 const NEGATIVE = { times: 2, more: 10 };
 
-/** Like all that follows, it reads only the black squares of a chessboard, for speed. */
+/** Reads every other pixel, for speed. */
 function findExtremes({ data, width, height }: Plane): Extremes {
   const blocks = { width: Math.floor(width / BLOCK), height: Math.floor(height / BLOCK) };
   const highs = emptyPlane(blocks);
@@ -54,27 +43,6 @@ function findExtremes({ data, width, height }: Plane): Extremes {
     return low;
   });
   return { lows, highs };
-}
-
-/** How full a cell is of strokes this deep, in the direction that has the fewest. */
-function strokeShare(light: Plane, column: number, row: number, ink: Ink, depth: number): number {
-  const { data, width } = light;
-  const first = WRITING_CELL * (row * width + column);
-  let fewest = FULL_CELL;
-  for (const direction of [1, width, width + 1, width - 1]) {
-    const reach = STROKE_REACH * direction;
-    let count = 0;
-    for (let y = 0; y < WRITING_CELL && count < fewest; y++) {
-      const start = first + y * width;
-      if (start < reach || start + WRITING_CELL + reach > data.length) continue;
-      for (let at = start + (y & 1); at < start + WRITING_CELL; at += 2) {
-        if (ink * (data[at - reach] - data[at]) < depth) continue;
-        if (ink * (data[at + reach] - data[at]) >= depth) count++;
-      }
-    }
-    fewest = Math.min(fewest, count);
-  }
-  return fewest / FULL_CELL;
 }
 
 /** The unevenness of the plainest block near a cell that has about the light of its ground. */
@@ -101,8 +69,12 @@ function findInk(light: Plane, extremes: Extremes, ink: Ink): Plane {
     const low = Math.min(l[at], l[at + 1], l[at + below], l[at + below + 1]);
     const high = Math.max(h[at], h[at + 1], h[at + below], h[at + below + 1]);
     if (high - low < FAINTEST_INK) return 0;
-    // The strokes must be the cell's main contrast, or specks beside the paper's edge would pass.
-    const strokes = strokeShare(light, column, row, ink, Math.max(FAINTEST_INK, (high - low) / 3));
+    const strokes = strokeShare(
+      light,
+      WRITING_CELL * (row * light.width + column),
+      ink,
+      high - low,
+    );
     if (strokes === 0) return 0;
     const clearness =
       (high - low) / unevenness(extremes, column, row, ink === DARK_INK ? high : low);
@@ -114,7 +86,7 @@ function findInk(light: Plane, extremes: Extremes, ink: Ink): Plane {
 
 /** The subject of a photo is near its middle, and what lies at the rim is there by chance. */
 export function favourMiddle(cells: Plane): Plane {
-  const swell = (at: number, length: number) => Math.sin((Math.PI * (at + 0.5)) / length);
+  const swell = (at: number, length: number) => Math.sin((Math.PI * (at + 0.5)) / length) ** 2;
   return planeOf(
     cells,
     (at, x, y) => cells.data[at] && cells.data[at] * swell(x, cells.width) * swell(y, cells.height),

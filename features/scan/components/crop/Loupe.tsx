@@ -43,9 +43,10 @@ export function Loupe({ frame: { width }, focus, outline, children }: Props) {
           <Points points={outline} mode="polygon" color={FIXED.handle} strokeWidth={2 / ZOOM} />
         </Group>
       </Group>
-      {[RADIUS, 6].map((r) => (
-        <Circle key={r} cx={0} cy={0} r={r} style="stroke" strokeWidth={2} color={FIXED.white} />
-      ))}
+      <Group style="stroke" strokeWidth={2}>
+        <Circle cx={0} cy={0} r={RADIUS} color={FIXED.white} />
+        <Circle cx={0} cy={0} r={7} color={FIXED.handle} />
+      </Group>
     </Group>
   );
 }
