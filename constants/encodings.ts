@@ -23,7 +23,7 @@ export const ENCODINGS: Encoding[] = [
   { maskSide: 1400, plainSide: 1000, detailSide: 750, groundSide: 380, quality: 0.2 },
 ];
 
-export const SMALLEST_LEVEL = ENCODINGS.length - 1;
+const SMALLEST_LEVEL = ENCODINGS.length - 1;
 
 /** A thumbnail's size, which any limit allows. */
 export const LAST_RESORT = SMALLEST_LEVEL + 12;
