@@ -7,7 +7,7 @@ import { type Stored, StoredStream } from "./source";
 import { SLICE_BYTES } from "./streams";
 import { entry } from "./values";
 
-export interface Skimmed {
+interface Skimmed {
   /** Every name that occurs, among them those of the resources in use. */
   names: PDFName[];
   /** How many more `q` than `Q` it has: at its end, and at its lowest. */
