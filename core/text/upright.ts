@@ -38,7 +38,7 @@ export function judgeTrial(turn: Rotation, lines: RecognisedLine[]): Trial {
   let [total, letters] = [0, 0];
   for (const line of lines) {
     const { length } = line.words.map((word) => word.text).join("");
-    const way = addTurn(0, 90 * Math.round((line.angle ?? 0) / 90));
+    const way = line.turn ?? 0;
     running[way] += length;
     letters += length;
     if (way === 0) total += length * lineScore(line);

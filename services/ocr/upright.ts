@@ -14,9 +14,8 @@ const PATCH = { maxSide: 900, quality: 0.85 };
 
 /** The turn that righting a page takes. It is 0 when nothing reads as text, or reading fails. */
 export async function findUprightTurn(ctx: Context, path: string, when: Turn): Promise<Rotation> {
-  // Without the engine, the whole page stands in for the patch.
-  const crop = await ctx.engine.call("findInk", { path }, when).catch(() => undefined);
-  if (crop === null) return 0;
+  // The whole page stands in for the patch where the print is very large, or the engine is down.
+  const crop = (await ctx.engine.call("findInk", { path }, when).catch(() => null)) ?? undefined;
   return withScratch(ctx, async (folder) => {
     const trials: Trial[] = [];
     for (let turn = nextTurn(trials); turn !== undefined; turn = nextTurn(trials)) {
