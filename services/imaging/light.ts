@@ -1,7 +1,7 @@
 // How a page is lit. The engine measures it, and a shader divides it out.
 import { AlphaType, ColorType, Skia, type SkImage } from "@shopify/react-native-skia";
 
-import { Cancelled, type Turn } from "@/core/jobs";
+import { Cancelled, explain, type Turn } from "@/core/jobs";
 import type { Lighting } from "@/types/calls/imaging";
 import type { Quad } from "@/types/geometry";
 
@@ -23,7 +23,7 @@ export async function measureLight(
   try {
     return await engine.call("measureLight", page, turn);
   } catch (error) {
-    if (error instanceof Cancelled) throw error;
+    if (error instanceof Cancelled || explain(error).key === "errors.missingFile") throw error;
     return EVEN_LIGHT;
   }
 }
