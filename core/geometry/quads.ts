@@ -76,7 +76,7 @@ export function project(matrix: number[], { x, y }: Point): Point {
  * The flat shape that a camera of this focal length would show as the quad: its width over its
  * height, and the cosine of its corners, which is 0 for a rectangle.
  */
-export function shapeInSpace(corners: Quad, photo: Size, focalLength = FOCAL_LENGTHS[0]) {
+function shapeInSpace(corners: Quad, photo: Size, focalLength: number) {
   const centred = mapQuad(corners, ({ x, y }) => ({
     x: x - photo.width / 2,
     y: y - photo.height / 2,

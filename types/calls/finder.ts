@@ -3,7 +3,10 @@ import type { Quad, Rect, Size } from "../geometry";
 
 export interface PageFinding {
   size: Size;
-  /** The page, adjusted so that its text lines come out level; null when unsure. */
+  /**
+   * The page, adjusted so that its text lines come out level; null when unsure. Where the paper
+   * runs off the photo, corners lie outside it.
+   */
   corners: Quad | null;
   blurred: boolean;
 }

@@ -16,7 +16,7 @@ export interface GripEvents {
   onMoved(quad: Quad): void;
 }
 
-export interface Hold {
+interface Hold {
   grip: number;
   /** The finger and the quad, as they were at the first touch. */
   from: Point;
