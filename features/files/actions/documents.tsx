@@ -32,7 +32,7 @@ export async function merge(reach: Reach, ids: string[]): Promise<void> {
   if (await anySigned(ctx.db, ids)) {
     const action = i18n.t("files.merge");
     const text = i18n.t("pages.losesSignature");
-    if (!(await confirm({ title: i18n.t("pages.goOn"), text, action }))) return;
+    if (!(await confirm({ title: i18n.t("files.mergeAnyway"), text, action }))) return;
   }
   const title = i18n.t("files.merging");
   const merged = await withProgress(ctx, { title }, (job) => mergeDocuments(ctx, ids, job));

@@ -39,7 +39,7 @@ export function showDocumentMenu(reach: Reach, document: Entry): Promise<void> {
   return showMenu(document.name, [
     ...main,
     item("files.duplicate", "content-copy", () => duplicate(reach, id)),
-    item("files.managePages", "view-grid-outline", () =>
+    item("pages.title", "view-grid-outline", () =>
       navigation.navigate("ManagePages", { documentId: id }),
     ),
     item("files.moveTo", "folder-move-outline", () => move(ctx, [id])),

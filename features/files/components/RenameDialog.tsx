@@ -2,7 +2,7 @@
 import { useTranslation } from "react-i18next";
 
 import { toast } from "@/components/overlay";
-import { mendName, tidyName } from "@/core/names";
+import { tidyName } from "@/core/names";
 import { useApp } from "@/hooks/useApp";
 import { useStored } from "@/hooks/useStored";
 import { type Entry, renameDocument } from "@/services/catalogue";
@@ -16,7 +16,7 @@ export function RenameDialog({ document, onClose }: { document: Entry; onClose()
   const { data: heading } = useStored({
     key: ["heading", document.id],
     tables: TEXT_TABLES,
-    read: async ({ db }) => mendName((await headingOf(db, document.id)) ?? ""),
+    read: ({ db }) => headingOf(db, document.id),
   });
 
   async function save(typed: string) {
