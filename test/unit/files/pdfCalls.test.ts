@@ -1,3 +1,5 @@
+import { execFileSync } from "node:child_process";
+
 import { createCanvas, loadImage } from "@napi-rs/canvas";
 import { PDFHexString, PDFName, PDFString } from "pdf-lib";
 
@@ -23,8 +25,8 @@ async function show(view) {
   };
 }
 
-function withField(field, { nested = false } = {}) {
-  return pdfOf([{}], (pdf) => {
+function withField(field, { nested = false, page = {} } = {}) {
+  return pdfOf([page], (pdf) => {
     const add = (entries) => pdf.context.register(pdf.context.obj(entries));
     const placed = { Type: "Annot", Subtype: "Widget", F: 4, Rect: [50, 300, 250, 330] };
     const widget = add({ ...placed, T: PDFString.of("field"), ...field });
@@ -54,12 +56,16 @@ test("a page, or a part of it, is drawn as shown and with its own annotations", 
   expect(part.at(86, 86)).toEqual([1, 1, 1]);
 });
 
-test("a filled field that has no appearance is drawn, also once its page is gathered", async () => {
-  const path = await store(ctx, withField({ FT: "Tx", V: PDFString.of("Filled in") }));
+test("a filled field with no appearance is drawn, and gathered with its page's link", async () => {
+  const A = { S: "URI", URI: PDFString.of("https://example.org/help") };
+  const page = { Annots: [{ Type: "Annot", Subtype: "Link", Rect: [10, 10, 90, 30], A }] };
+  const path = await store(ctx, withField({ FT: "Tx", V: PDFString.of("Filled in") }, { page }));
   const to = "scratch/form.pdf";
   await ctx.engine.call("gatherPages", { pages: [{ path, index: 0, turn: 0 }], to });
   expect((await show({ path })).darkest(50, 70, 200, 30)).toBeLessThan(100);
   expect((await show({ path: to })).darkest(50, 70, 200, 30)).toBeLessThan(100);
+  const links = String(execFileSync("pdfinfo", ["-url", onDisk(ctx, to)]));
+  expect(links.match(/https\S+/g)).toEqual(["https://example.org/help"]);
 });
 
 test("a signature counts once it is filled in, wherever in the form it lies", async () => {
