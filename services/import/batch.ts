@@ -1,5 +1,4 @@
 // Several files at once, from the picker or from another app.
-import { MIME } from "@/constants/files";
 import { Cancelled, explain } from "@/core/jobs";
 import type { OutsideFile } from "@/types/files";
 import type { Job } from "@/types/jobs";
@@ -12,17 +11,6 @@ import { importPdf } from "./importPdf";
 interface Outcome {
   imported: Document[];
   refused: { name: string; why: Message }[];
-}
-
-const LINK = /^\s*(https?|ftp):/i;
-const PHOTO_ENDING = /\.(jpe?g|png|webp|hei[cf])$/i;
-
-/** Chat apps often give no type, or a vague one. Links are dropped: opening one needs the network. */
-export function sortReceived(received: OutsideFile[]) {
-  const files = received.filter(({ uri }) => !LINK.test(uri));
-  const isPhoto = ({ mimeType, name }: OutsideFile) =>
-    mimeType?.startsWith("image/") || (mimeType !== MIME.pdf && PHOTO_ENDING.test(name));
-  return { photos: files.filter(isPhoto), pdfs: files.filter((file) => !isPhoto(file)) };
 }
 
 /** A bad file does not stop the rest, and cancelling keeps those that are in already. */

@@ -1,4 +1,4 @@
-// The refusals that need no PDF reader, and so come at once.
+// The checks that need no PDF reader, and so come at once.
 import { MAX_PDF_BYTES } from "@/constants/limits";
 import { formatBytes } from "@/core/format/bytes";
 import { Refusal } from "@/core/jobs";
@@ -17,7 +17,7 @@ export function checkSize(bytes: number): void {
   }
 }
 
-export async function checkHeader(files: FileStore, path: string): Promise<void> {
+export async function hasPdfHeader(files: FileStore, path: string): Promise<boolean> {
   const start = await files.read(path, { offset: 0, length: HEADER_SLACK + HEADER.length });
-  if (!String.fromCharCode(...start).includes(HEADER)) throw new Refusal("import.notPdf");
+  return String.fromCharCode(...start).includes(HEADER);
 }

@@ -11,7 +11,7 @@ import { queueReading } from "../ocr";
 import { getSettings } from "../settings";
 import { requireSpace } from "../storage";
 import { writeThumbnail } from "../thumbnails";
-import { checkHeader, checkSize } from "./checks";
+import { checkSize, hasPdfHeader } from "./checks";
 
 interface ImportOptions {
   /** Whether the pages that need OCR get it by themselves. */
@@ -27,7 +27,7 @@ async function copyIn(ctx: Context, file: OutsideFile, to: string): Promise<void
     throw explain(error).key === "errors.unexpected" ? new Refusal("import.unreachable") : error;
   });
   checkSize((await ctx.files.size(to)) ?? 0);
-  await checkHeader(ctx.files, to);
+  if (!(await hasPdfHeader(ctx.files, to))) throw new Refusal("import.notPdf");
 }
 
 export async function importPdf(

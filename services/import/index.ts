@@ -1,2 +1,3 @@
-export { importPdfs, sortReceived } from "./batch";
+export { importPdfs } from "./batch";
 export { importPdf } from "./importPdf";
+export { sortReceived } from "./received";

@@ -4,6 +4,7 @@ import { takeInPhotos } from "@/components/takeInPhotos";
 import type { Context } from "@/services/context";
 import { importPdfs, sortReceived } from "@/services/import";
 import { i18n, say } from "@/services/language";
+import { withScratch } from "@/services/storage";
 import type { OutsideFile } from "@/types/files";
 import type { Document } from "@/types/library";
 
@@ -42,9 +43,14 @@ export async function pickAndImport(reach: Reach, folderId: string | null): Prom
 
 /** One PDF opens at once, since that is what "Open with" asks for. Photos go to Review. */
 export async function receive({ ctx, navigation }: Reach, files: OutsideFile[]): Promise<void> {
-  const { pdfs, photos } = sortReceived(files);
-  const imported = await takeInPdfs(ctx, pdfs, null);
-  if (photos.length > 0 && (await takeInPhotos(ctx, photos))) {
+  const { imported, scanning } = await withScratch(ctx, async (scratch) => {
+    const { pdfs, photos } = await sortReceived(ctx, files, scratch);
+    return {
+      imported: await takeInPdfs(ctx, pdfs, null),
+      scanning: await takeInPhotos(ctx, photos),
+    };
+  });
+  if (scanning) {
     navigation.navigate("Review", undefined, { pop: true });
   } else if (imported.length === 1) {
     navigation.navigate("Viewer", { documentId: imported[0].id }, { pop: true });

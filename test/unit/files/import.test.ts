@@ -120,7 +120,7 @@ test("a bad file among several is named, and the rest come in", async () => {
   for (const { id } of imported) await whenRead(ctx, id);
 });
 
-test("what other apps send is parted into photos and PDFs, and a link is dropped", () => {
+test("what other apps send is parted into photos and PDFs, and a link is dropped", async () => {
   const sent = (name, mimeType, uri = `content://chat/${name}`) => ({
     name,
     mimeType,
@@ -134,5 +134,15 @@ test("what other apps send is parted into photos and PDFs, and a link is dropped
     sent("5678", null),
   ];
   const link = sent("form.pdf", "application/pdf", "https://example.com/form.pdf");
-  expect(sortReceived([...photos, link, ...pdfs])).toEqual({ photos, pdfs });
+  expect(await sortReceived(ctx, [...photos, link, ...pdfs], "scratch")).toEqual({ photos, pdfs });
+});
+
+test("a file with no type and no ending is known by its bytes", async () => {
+  const bare = (name, bytes) => outside(bytes, { name, mimeType: null });
+  const sent = [await bare("1", Buffer.from([0xff, 0xd8, 0xff])), await bare("2", blankPages(2))];
+  const { photos, pdfs } = await sortReceived(ctx, sent, "scratch");
+  expect(photos).toMatchObject([{ name: "1" }]);
+  const { id, pageCount } = await importPdf(ctx, pdfs[0], { ocr: false });
+  expect(pageCount).toBe(2);
+  await whenRead(ctx, id);
 });
