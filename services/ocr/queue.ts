@@ -31,7 +31,7 @@ const OF_DOCUMENT = "pageId IN (SELECT id FROM pages WHERE documentId = ?)";
 
 const WAITING = "readingQueue JOIN pages ON pages.id = pageId WHERE NOT stopped";
 
-/** What the user asked for, then text layers, which are quick, then from the page on screen on. */
+/** Text layers, which are quick, then what the user asked for, then from the page on screen on. */
 export function nextTickets(
   db: Queries,
   focus: Focus,
@@ -43,7 +43,7 @@ export function nextTickets(
        imagePath IS NULL AND NOT EXISTS (SELECT 1 FROM pageTexts WHERE pageId = pages.id)
          AS lacksLayer
      FROM ${WAITING} AND documentId NOT IN (SELECT value FROM json_each(?))
-     ORDER BY asked DESC, lacksLayer DESC, inView DESC, inView AND "index" >= ? DESC, ticket
+     ORDER BY lacksLayer DESC, asked DESC, inView DESC, inView AND "index" >= ? DESC, ticket
      LIMIT ?`,
     [focus.documentId, JSON.stringify(except), focus.index, limit],
   );
