@@ -18,8 +18,12 @@ export interface Line {
 export interface PageText {
   index: number;
   lines: Line[];
+  /** The same text, parted by the font that it is set in. */
+  byFont: string[];
   /** How much of the page its pictures cover, from 0 to 1. */
   pictureShare: number;
+  /** How many segments the page's intricate shapes have, which may be letters. */
+  outlines: number;
 }
 
 /** A paragraph of recognised text, in points. */

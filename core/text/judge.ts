@@ -5,19 +5,28 @@ import type { Line, PageText, Word } from "@/types/text";
 
 import { fold } from "./fold";
 import { coverOf, spell, wordsOf } from "./lines";
-import { hasDevanagari, plausibility } from "./plausible";
+import { countSpelled, hasDevanagari, plausibility } from "./plausible";
 
 /** English with codes and names stays above this; text in an old Hindi font is far below. */
 const PLAUSIBLE = 0.85;
 
-/** A form in English may carry a line or two in such a font. */
-const GARBLED_LINE = { letters: 10, plausibility: 0.5 };
+/**
+ * A form in English may carry a few words in such a font. By itself, an English font scores 0.9 or
+ * more, and an old Hindi one 0.6 at most. A line has fewer words to go by.
+ */
+const GARBLED = { letters: 8, font: 0.7, line: 0.5 };
 
 /** The share of a page's height, at either end, in which scanners stamp their name or a number. */
 const MARGIN = 0.05;
 
-/** A picture this large, with fewer words than this, may be a scan under a typed heading. */
-const SCAN = { pictureShare: 0.25, words: 80 };
+/** A picture this large may be a scan, whose hidden layer holds only what its scanner could read. */
+const SCAN = 0.5;
+
+/** A smaller picture, with fewer words than this, may be a scan under a typed heading. */
+const CUTTING = { pictureShare: 0.25, words: 80 };
+
+/** A letter's outline has about 30 segments. A logo counts for little beside a page of text. */
+const OUTLINED = { segments: 30, letters: 20, shareOfLayer: 0.25 };
 
 /** Typing slips leave up to this share of a sound layer's Devanagari ill-formed. */
 const ILL_FORMED = 0.03;
@@ -34,21 +43,34 @@ const UNMAPPED = /[\p{L}\p{M}][\ufffd\p{Co}]|\ufffd\p{Ll}/u;
 /** Once may be a footnote's mark. */
 const losesGlyphs = (words: Word[]) => words.filter(({ text }) => UNMAPPED.test(text)).length > 1;
 
-function isGarbled({ words }: Line): boolean {
-  const letters = spell(words).match(/[\p{L}\p{Co}\ufffd]/gu)?.length ?? 0;
-  return letters >= GARBLED_LINE.letters && plausibility(words) < GARBLED_LINE.plausibility;
+/** Numbers and a formula's single letters look the same in any font, and count neither way. */
+const TELLING = /[\p{L}\p{Co}\p{Cc}\ufffd].*[\p{L}\p{Co}\p{Cc}\ufffd]/u;
+
+function isGarbled(text: string, least: number): boolean {
+  const { spelled, all } = countSpelled(text.split(" ").filter((word) => TELLING.test(word)));
+  return all >= GARBLED.letters && spelled < least * all;
+}
+
+/** Whether the page may show words that are no text to the PDF. */
+function mayShowMore({ pictureShare, outlines }: PageText, words: Word[]): boolean {
+  const letters = Math.max(OUTLINED.letters, OUTLINED.shareOfLayer * spell(words).length);
+  return (
+    pictureShare >= (words.length < CUTTING.words ? CUTTING.pictureShare : SCAN) ||
+    outlines >= OUTLINED.segments * letters
+  );
 }
 
 /** Whether the layer can be trusted with no OCR to hold it against. */
-export function isPlainlySound({ lines, pictureShare }: PageText, { height }: Size): boolean {
-  const words = wordsOf(lines);
-  if (pictureShare >= SCAN.pictureShare && words.length < SCAN.words) return false;
+export function isPlainlySound(page: PageText, { height }: Size): boolean {
+  const words = wordsOf(page.lines);
   return (
+    !mayShowMore(page, words) &&
     words.some(({ box }) => box.y + box.h > MARGIN * height && box.y < (1 - MARGIN) * height) &&
     !words.some(({ text }) => hasDevanagari(text)) &&
     plausibility(words) >= PLAUSIBLE &&
     !losesGlyphs(words) &&
-    !lines.some(isGarbled)
+    !page.byFont.some((text) => isGarbled(text, GARBLED.font)) &&
+    !page.lines.some((line) => isGarbled(spell(line.words), GARBLED.line))
   );
 }
 

@@ -34,15 +34,21 @@ const ADDRESS = /^\W?(?:https?:|www\.)|\w@[a-z]+\.[a-z]{2}/;
 const partsOf = (text: string) =>
   ADDRESS.test(text) ? [] : text.split(PUNCTUATION).filter(Boolean);
 
-/** The share of the letters and digits that stand in well-formed words, from 0 to 1. */
-export function plausibility(words: Word[]): number {
+/** Counts the words' letters and digits, and those of them that stand in well-formed words. */
+export function countSpelled(words: string[]): { spelled: number; all: number } {
   let [spelled, all] = [0, 0];
-  for (const { text } of words) {
+  for (const text of words) {
     const parts = partsOf(text);
     const { length } = parts.join("");
     all += length;
     if (parts.every(isSpelled)) spelled += length;
   }
+  return { spelled, all };
+}
+
+/** The share of the letters and digits that stand in well-formed words, from 0 to 1. */
+export function plausibility(words: Word[]): number {
+  const { spelled, all } = countSpelled(words.map(({ text }) => text));
   return all === 0 ? 0 : spelled / all;
 }
 

@@ -1,11 +1,11 @@
 // A page can have three readings: its text layer, OCR and the user's correction. These rules say
 // which is shown, which are searched and what a shared copy gains.
 import type { Rect, Rotation } from "@/types/geometry";
-import type { Line, PageTextRecord } from "@/types/text";
+import type { Line, PageTextRecord, Word } from "@/types/text";
 
-import { atSamePlace, coverOf, keepWords, moveLines, wordsOf } from "./lines";
+import { atSamePlace, boxOf, coverOf, keepWords, moveLines, splitWhere, wordsOf } from "./lines";
 import { inReadingOrder } from "./order";
-import { plausibility, readsAsWords } from "./plausible";
+import { hasDevanagari, plausibility, readsAsWords } from "./plausible";
 
 export const NO_TEXT: PageTextRecord = {
   layer: [],
@@ -25,16 +25,33 @@ export function searchedReadings(record: PageTextRecord): Line[][] {
   return readings.filter((lines) => lines.length > 0);
 }
 
+/** Where OCR reads a stretch of Devanagari and the layer holds none, as in an old Hindi font. */
+function misspelledPlaces(layer: Line[], recognised: Line[]): Rect[] {
+  const isDevanagari = ({ text }: Word) => hasDevanagari(text);
+  const held = wordsOf(layer).filter(isDevanagari);
+  return recognised
+    .flatMap(({ words }) => splitWhere(words, (a, b) => isDevanagari(a) !== isDevanagari(b)))
+    .filter((words) => words.length > 1 && isDevanagari(words[0]) && readsAsWords({ words }))
+    .map(boxOf)
+    .filter((place) => !held.some(({ box }) => atSamePlace(box, place)));
+}
+
 /** A sound layer, and whatever OCR found beside it, as in a picture; else OCR alone. */
 export function bestReading(record: PageTextRecord): Line[] {
   const { layer, sound, recognised, correction } = record;
   if (correction) return correction.lines;
   if (!recognised) return layer;
-  if (!sound) return recognisedLines(record);
+  const read = recognisedLines(record);
+  if (!sound) return read;
   const isCovered = coverOf(layer);
-  const beside = keepWords(recognisedLines(record), (word) => !isCovered(word));
-  const pictured = beside.filter((line) => plausibility(line.words) > 0);
-  return beside.some(readsAsWords) ? inReadingOrder([...layer, ...pictured]) : layer;
+  const places = misspelledPlaces(layer, read);
+  const isMisspelled = ({ box }: Word) => places.some((place) => atSamePlace(box, place));
+  const beside = keepWords(read, (word) => !isCovered(word) || isMisspelled(word));
+  if (!beside.some(readsAsWords)) return layer;
+  return inReadingOrder([
+    ...keepWords(layer, (word) => !isMisspelled(word)),
+    ...beside.filter((line) => plausibility(line.words) > 0),
+  ]);
 }
 
 /** What the best reading has and the stored file lacks. */

@@ -32,8 +32,11 @@ interface Seen {
   righted: Rotation;
 }
 
-/** Pixels on a page's longer side: A4 at 240 dpi, where 9 pt vowel signs still stand apart. */
-const RENDERED_SIDE = 2800;
+/**
+ * A4 at 240 dpi, where 9 pt vowel signs still stand apart. It is an area, so that a long receipt
+ * stays wide enough to read.
+ */
+const RENDERED_PIXELS = 1979 * 2800;
 const QUALITY = 0.9;
 
 /** Print that is the right way up scores more than this, even in a poor scan. */
@@ -52,7 +55,7 @@ async function seeScan(ctx: Context, path: string, { languages, turn }: Request)
 function seeImport(ctx: Context, { filePath, page, languages, turn }: Request): Promise<Seen> {
   return withScratch(ctx, async (folder) => {
     const [shown, turned] = [`${folder}/shown.jpg`, `${folder}/turned.jpg`];
-    const scale = RENDERED_SIDE / Math.max(page.width, page.height);
+    const scale = Math.sqrt(RENDERED_PIXELS / (page.width * page.height));
     const view = { path: filePath, index: page.index, scale, to: shown, quality: QUALITY };
     const size = await ctx.engine.call("renderPage", view, turn);
     const lines = await recogniseLines(ctx, shown, languages, turn);

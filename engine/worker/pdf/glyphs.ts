@@ -12,6 +12,7 @@ export interface Glyph {
   text: string;
   box: Rect;
   turn: Rotation;
+  font: number;
   /** Whether the letter comes from an ActualText entry. */
   clustered: boolean;
   /** The space before it: one that is in the PDF, or one that PDFium guessed from the layout. */
@@ -56,12 +57,22 @@ export function readGlyphs(page: PdfPage): Glyph[] {
     given.add(reading);
 
     const turn = addTurn(rotation, run.turn);
+    const facts = { turn, font: page.lib.FPDFTextObj_GetFont(object), clustered: !!whole };
     for (const [at, { letter, box }] of characters.entries()) {
       const blank = /\s/.test(letter);
       const shown = whole ? shareOf(show(whole), turn, at, characters.length) : show(box);
-      if (!blank) glyphs.push({ text: letter, box: shown, turn, clustered: !!whole, space });
+      if (!blank) glyphs.push({ ...facts, text: letter, box: shown, space });
       space = blank ? "written" : "none";
     }
   }
   return glyphs;
+}
+
+export function textByFont(glyphs: Glyph[]): string[] {
+  const texts = new Map<number, string>();
+  glyphs.forEach(({ text, font, space }, at) => {
+    const joins = space === "none" && font === glyphs[at - 1]?.font;
+    texts.set(font, `${texts.get(font) ?? ""}${joins ? "" : " "}${text}`);
+  });
+  return [...texts.values()].map((text) => text.trim());
 }

@@ -8,10 +8,10 @@ import type { PageText } from "@/types/text";
 import { encodeJpeg } from "../pixels";
 import type { Handlers, Task } from "../task";
 import { type Pdf, sizeOf, withPage } from "./document";
-import { readGlyphs } from "./glyphs";
+import { readGlyphs, textByFont } from "./glyphs";
 import { inspect } from "./inspect";
 import { gatherLines } from "./lines";
-import { pictureShareOf } from "./objects";
+import { countOutlines, pictureShareOf } from "./objects";
 import { draw } from "./render";
 import { withPdf } from "./shelf";
 import { gatherPages, rewritePdf } from "./write";
@@ -24,11 +24,16 @@ function drawView(task: Task, view: PageView): Promise<ImageData> {
 }
 
 function readPage(pdf: Pdf, index: number): PageText {
-  return withPage(pdf, index, (page) => ({
-    index,
-    lines: gatherLines(readGlyphs(page), sizeOf(page)),
-    pictureShare: pictureShareOf(page),
-  }));
+  return withPage(pdf, index, (page) => {
+    const glyphs = readGlyphs(page);
+    return {
+      index,
+      lines: gatherLines(glyphs, sizeOf(page)),
+      byFont: textByFont(glyphs),
+      pictureShare: pictureShareOf(page),
+      outlines: countOutlines(page),
+    };
+  });
 }
 
 export const pdfHandlers: Handlers<PdfCalls> = {

@@ -5,7 +5,10 @@ import type { Point } from "@/types/geometry";
 import { type PdfPage, sizeOf } from "./document";
 import { type Pdfium, readFloats, upTo } from "./pdfium";
 
-const KINDS = { text: 1, image: 3, form: 5 };
+const KINDS = { text: 1, path: 2, image: 3, form: 5 };
+
+/** Rules and boxes, even with round corners, have no more segments than this. */
+const PLAIN_SHAPE = 18;
 
 type Placer = (point: Point) => Point;
 
@@ -29,7 +32,7 @@ export function cornersOf(lib: Pdfium, object: number): Point[] {
 /** `onPage` takes a point from the form that draws the object to the page. */
 export function forEachObject(
   { lib, page }: PdfPage,
-  wanted: "text" | "image",
+  wanted: "text" | "path" | "image",
   meet: (object: number, onPage: Placer) => void,
 ): void {
   function visit(object: number, onPage: Placer) {
@@ -55,4 +58,14 @@ export function pictureShareOf(page: PdfPage): number {
     area += w * h;
   });
   return Math.min(1, area / (width * height));
+}
+
+/** Print drivers and drawing programs turn the letters of some fonts into such shapes. */
+export function countOutlines(page: PdfPage): number {
+  let count = 0;
+  forEachObject(page, "path", (path) => {
+    const segments = page.lib.FPDFPath_CountSegments(path);
+    if (segments > PLAIN_SHAPE) count += segments;
+  });
+  return count;
 }

@@ -1,5 +1,7 @@
 import fs from "node:fs";
 
+import { PDFName } from "pdf-lib";
+
 import { turnRect, turnSize } from "@/core/geometry/turns";
 import { gatherLines } from "@/engine/worker/pdf/lines";
 import { startApp } from "@/test/support/device";
@@ -68,6 +70,18 @@ test("a page tells how much of it is pictures", async () => {
   const path = await store(ctx, pdfOf([{ content: strip(0) + strip(100) }, saying("Words")]));
   const pages = await ctx.engine.call("readTextLayer", { path, indexes: [0, 1] });
   expect(pages.map(({ pictureShare }) => pictureShare)).toEqual([0.5, 0]);
+});
+
+test("a page gives its text font by font, and counts outlines but not rules", async () => {
+  const letter = `10 10 m ${Array.from({ length: 29 }, (_, at) => `${11 + at} ${at % 2} l`).join(" ")} f`;
+  const content = `BT /F 9 Tf 9 99 Td (Name ) Tj /G 9 Tf (uke ) Tj /F 9 Tf (Age) Tj ET 0 0 99 1 re f ${letter}`;
+  const bytes = pdfOf([{ content }], (pdf) =>
+    pdf.getPage(0).node.setFontDictionary(PDFName.of("G"), pdf.embedStandardFont("Courier").ref),
+  );
+  const view = { path: await store(ctx, bytes), indexes: [0] };
+  expect(await ctx.engine.call("readTextLayer", view)).toMatchObject([
+    { byFont: ["Name Age", "uke"], outlines: 30 },
+  ]);
 });
 
 const PAGE = { width: 900, height: 600 };

@@ -1,7 +1,8 @@
 import { isBorneOut, isPlainlySound } from "@/core/text/judge";
-import { moveLines, spell } from "@/core/text/lines";
+import { moveLines, spell, wordsOf } from "@/core/text/lines";
 import { mergeReadings } from "@/core/text/merge";
 import { lineScore, withoutScraps } from "@/core/text/plausible";
+import { bestReading, missingFromFile } from "@/core/text/readings";
 import { typeset } from "@/test/support/text";
 
 const A4 = { width: 595, height: 842 };
@@ -60,19 +61,47 @@ describe("merging the two models", () => {
 
 describe("judging a text layer", () => {
   const ENGLISH = "Please keep this invoice (No. 4821, GSTIN 27AB) for your records.\n".repeat(12);
-  const trusted = (text, { pictureShare = 0, top = 100 } = {}) =>
-    isPlainlySound({ lines: typeset(text, { top }), pictureShare }, A4);
+  const trusted = (text, { top = 100, ...facts } = {}) =>
+    isPlainlySound(
+      {
+        lines: typeset(text, { top }),
+        byFont: [text.replace(/\n/g, " ")],
+        pictureShare: 0,
+        outlines: 0,
+        ...facts,
+      },
+      A4,
+    );
 
   test("only plain English is trusted without OCR", () => {
     expect(trusted(ENGLISH)).toBe(true);
-    expect(trusted(ENGLISH, { pictureShare: 1 })).toBe(true);
+    expect(trusted(ENGLISH, { pictureShare: 0.4, outlines: 3000 })).toBe(true);
+    expect(trusted(`${ENGLISH}https://example.org/forms`)).toBe(true);
     expect(trusted("")).toBe(false);
     expect(trusted("भारत सरकार")).toBe(false);
     expect(trusted("Hkkjr ljdkj")).toBe(false);
     expect(trusted(`${ENGLISH}Hkkjr ljdkj dk jkti=`)).toBe(false);
     expect(trusted(`${ENGLISH}the o\ufffdce keeps this \ufffdle for a year`)).toBe(false);
     expect(trusted("Scanned with a phone", { top: 820 })).toBe(false);
-    expect(trusted("Annexure two", { pictureShare: 0.8 })).toBe(false);
+    expect(trusted("Annexure two", { pictureShare: 0.3 })).toBe(false);
+  });
+
+  test("sound English is no proof that the layer holds all of the page", () => {
+    expect(trusted(ENGLISH, { pictureShare: 1 })).toBe(false);
+    expect(trusted("Page 2 of 9", { outlines: 20_000 })).toBe(false);
+    const letterhead = `Hkkjr ljdkj Government of India\n${ENGLISH}`;
+    expect(trusted(letterhead, { byFont: ["Hkkjr ljdkj"] })).toBe(false);
+  });
+
+  test("a heading in an old font gives way to OCR, and the English beside it stays exact", () => {
+    const record = {
+      layer: typeset("Hkkjr ljdkj Government of India\nOrder 1071"),
+      recognised: [{ lines: typeset("भारत  सरकार Govemment  of lndia\nOrder 1O71") }],
+      sound: true,
+    };
+    const spelled = (lines) => spell(wordsOf(lines));
+    expect(spelled(bestReading(record))).toBe("भारत सरकार Government of India Order 1071");
+    expect(spelled(missingFromFile(record))).toBe("भारत सरकार");
   });
 
   const PRINTED = `महिला विभाग निर्णय दिनांक किंमत जिल्हा यांना कळवावे
