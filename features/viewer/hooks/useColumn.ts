@@ -71,7 +71,8 @@ export function useColumn(frame: Size) {
     clearTimeout(restTimer.current);
     restTimer.current = setTimeout(() => {
       mount(true);
-      setResting(pose);
+      // A phone reports a fresh copy of the pose after each render.
+      setResting((old) => (shallow(old, pose) ? old : pose));
     }, REST_MS);
   }
 
