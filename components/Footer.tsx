@@ -2,6 +2,7 @@
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { COLUMN } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
 import type { ButtonProps } from "./Button";
@@ -17,9 +18,14 @@ export function Footer({ buttons }: { buttons: ButtonProps[] }) {
         { paddingBottom, backgroundColor: colors.card, borderColor: colors.border },
       ]}
     >
-      <ButtonRow buttons={buttons} />
+      <View style={styles.column}>
+        <ButtonRow buttons={buttons} />
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ footer: { padding: 12, borderTopWidth: 1 } });
+const styles = StyleSheet.create({
+  footer: { padding: 12, borderTopWidth: 1 },
+  column: { width: "100%", maxWidth: COLUMN, alignSelf: "center" },
+});

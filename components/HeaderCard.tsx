@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { FIXED, GUTTER, SHADOWS, SPACE, TARGET } from "@/constants/theme";
+import { COLUMN, FIXED, GUTTER, SHADOWS, SPACE, TARGET } from "@/constants/theme";
 
 import { Gradient } from "./Gradient";
 import { IconButton } from "./IconButton";
@@ -24,27 +24,32 @@ export function HeaderCard({ title, subtitle, onBack, actions, children }: Props
   const { t } = useTranslation();
   const marginTop = useSafeAreaInsets().top + SPACE.sm;
   return (
-    <Gradient kind="header" style={[styles.card, { marginTop }]}>
-      <View style={styles.row}>
-        {onBack && <IconButton glass icon="arrow-left" label={t("common.back")} onPress={onBack} />}
-        <View style={styles.titles}>
-          <Text role="heading" size={21} weight="bold" color={FIXED.white} numberOfLines={2}>
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text size={13} color={FIXED.white} numberOfLines={1}>
-              {subtitle}
-            </Text>
+    <View style={styles.column}>
+      <Gradient kind="header" style={[styles.card, { marginTop }]}>
+        <View style={styles.row}>
+          {onBack && (
+            <IconButton glass icon="arrow-left" label={t("common.back")} onPress={onBack} />
           )}
+          <View style={styles.titles}>
+            <Text role="heading" size={21} weight="bold" color={FIXED.white} numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle !== undefined && (
+              <Text size={13} color={FIXED.white} numberOfLines={1}>
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          {actions}
         </View>
-        {actions}
-      </View>
-      {children}
-    </Gradient>
+        {children}
+      </Gradient>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  column: { width: "100%", maxWidth: COLUMN, alignSelf: "center" },
   card: {
     gap: 12,
     marginHorizontal: GUTTER,
