@@ -1,7 +1,7 @@
 // From the sheet's button to the copy leaving: questions, progress, and a preview under a limit.
 import { formatBytes } from "@/core/format/bytes";
 import type { Context } from "@/services/context";
-import { type CopyOptions, makeCopies, TooLarge } from "@/services/export";
+import { type Copy, type CopyOptions, makeCopies, TooLarge } from "@/services/export";
 import { i18n, say } from "@/services/language";
 import { withScratch } from "@/services/storage";
 
@@ -16,6 +16,20 @@ function offerSmallest(refusal: TooLarge, limit: number): Promise<boolean> {
     text: say(refusal),
     action: i18n.t("export.useSize", { size: formatBytes(refusal.smallest) }),
   });
+}
+
+function showPreview(ctx: Context, { purpose }: Errand, copies: Copy[], limit: number) {
+  return present<Outlet>((close) => (
+    <Preview
+      copies={copies}
+      limit={limit}
+      buttons={outletsFor(ctx, purpose).map(({ label, outlet }) => ({
+        label,
+        onPress: () => close(outlet),
+      }))}
+      onBack={close}
+    />
+  ));
 }
 
 function makeAndHandOver(
@@ -41,20 +55,12 @@ function makeAndHandOver(
       const agreed = await offerSmallest(made, limit);
       return agreed && makeAndHandOver(ctx, errand, { ...options, maxBytes: made.smallest });
     }
-    const outlet =
-      chosen ??
-      (await present<Outlet>((close) => (
-        <Preview
-          copies={made}
-          limit={limit}
-          buttons={outletsFor(ctx, errand.purpose).map((way) => ({
-            label: way.label,
-            onPress: () => close(way.outlet),
-          }))}
-          onBack={close}
-        />
-      )));
-    return outlet !== undefined && handOver(ctx, outlet, made, folder);
+    if (chosen) return handOver(ctx, chosen, made, folder);
+    // Backing out of the folder picker returns to the preview, since fitting again takes long.
+    for (;;) {
+      const outlet = await showPreview(ctx, errand, made, limit);
+      if (!outlet || (await handOver(ctx, outlet, made, folder))) return outlet !== undefined;
+    }
   });
 }
 

@@ -3,6 +3,7 @@ import { ENCODINGS } from "@/constants/encodings";
 import { wholeOf } from "@/core/geometry/rects";
 import { throwIfCancelled } from "@/core/jobs";
 import type { EncodedPage } from "@/types/calls/imaging";
+import type { Job } from "@/types/jobs";
 
 import type { Context } from "../../context";
 import type { PicturePage } from "../../pdf";
@@ -14,7 +15,13 @@ export type Picture = PicturePage & { bytes: number };
 /** An imported page takes a megabyte or two once drawn, so later ones are drawn for each rung. */
 const DRAWINGS_KEPT = 20;
 
-export function createEncoder(ctx: Context, order: Order, folder: string, signal?: AbortSignal) {
+/** For the progress bar: a page is encoded about twice, and the search takes a few more. */
+const EXPECTED = { aPage: 2, more: 3 };
+
+export function createEncoder(ctx: Context, order: Order, folder: string, job: Job) {
+  const { signal, onProgress } = job;
+  const total = EXPECTED.aPage * order.pages.length + EXPECTED.more;
+  let made = 0;
   const drawings = order.pages.map(({ imagePath }) => imagePath);
   // A scan is stored below the fine rungs already.
   const fine = drawings.includes(null) ? FINE_RUNGS.length : 0;
@@ -29,6 +36,7 @@ export function createEncoder(ctx: Context, order: Order, folder: string, signal
   }
 
   async function makePicture(at: number, rung: number, to: string): Promise<Picture> {
+    onProgress?.({ done: Math.min(made++, total - 1), total });
     const page = order.pages[at];
     const drawing = { path: order.document.filePath, page, to: `${to}-drawn.jpg` };
     const path = drawings[at] ?? (await drawPage(ctx, drawing, signal));

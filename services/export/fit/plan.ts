@@ -19,6 +19,7 @@ export function createPlanner(weights: Weight[][]) {
   const shareOf = (part: Weight) => ({ bytes: part.bytes / (users.get(part) ?? 1) });
   const own = weights.map((parts) => total(parts.filter((part) => users.get(part) === 1)));
   const fairShare = weights.map((parts) => total(parts.map(shareOf)));
+  const full = weights.map(total);
 
   /** Less than the file will take, which also has its text, its marks and its frame. */
   function weigh(plan: Plan<Weight>): number {
@@ -29,6 +30,7 @@ export function createPlanner(weights: Weight[][]) {
     weigh,
     /** What a page takes at the least if it is kept. */
     own,
+    fairShare,
     mayShrink: (at: number) => fairShare[at] > LIGHTEST_PICTURE,
 
     /**
@@ -36,7 +38,7 @@ export function createPlanner(weights: Weight[][]) {
      * that uses it, so a page is charged first for none of it, then its share, then all.
      */
     plansWith<Picture extends Weight>(pictures: Plan<Picture>): Plan<Picture>[] {
-      const plans = [own, fairShare, weights.map(total)].map((costs) =>
+      const plans = [own, fairShare, full].map((costs) =>
         pictures.map((picture, at) => (picture && picture.bytes < costs[at] ? picture : null)),
       );
       return plans.filter((plan, at) =>
@@ -44,16 +46,28 @@ export function createPlanner(weights: Weight[][]) {
       );
     },
 
-    /** Spends spare bytes on pages of the rung above, the fullest first: their print is smallest. */
-    improve<Picture extends Weight>(plan: Plan<Picture>, better: Plan<Picture>, spare: number) {
+    /**
+     * Spends spare bytes on better pages, the fullest first: their print is smallest. None is
+     * encoded that would cost too much if it grew as the last one did.
+     */
+    async improve<Picture extends Weight>(
+      plan: Plan<Picture>,
+      betterOf: (at: number) => Promise<Picture | null>,
+      spare: number,
+    ) {
       const improved = [...plan];
-      const costOf = (at: number) =>
-        (better[at]?.bytes ?? total(weights[at])) - (plan[at]?.bytes ?? 0);
-      const pictured = [...plan.keys()].filter((at) => plan[at]);
-      for (const at of pictured.sort((a, b) => costOf(b) - costOf(a))) {
-        if (costOf(at) > spare) continue;
-        spare -= costOf(at);
-        improved[at] = better[at];
+      const pictured = plan.flatMap((picture, at) =>
+        picture ? [{ at, bytes: picture.bytes }] : [],
+      );
+      let growth = 0;
+      for (const { at, bytes } of pictured.sort((a, b) => b.bytes - a.bytes)) {
+        if (bytes * growth > spare) continue;
+        const better = await betterOf(at);
+        const cost = Math.min(better?.bytes ?? Infinity, full[at]) - bytes;
+        growth = cost / bytes;
+        if (cost > spare) continue;
+        spare -= cost;
+        improved[at] = better && better.bytes < full[at] ? better : null;
       }
       return improved;
     },

@@ -1,4 +1,4 @@
-// Sees early that a long document is far from fitting, which encoding every page takes minutes to.
+// Judges a document by a few of its pages, since encoding all of them on each rung takes minutes.
 
 /** Every fifth page is sampled, and at least five are. */
 const STRIDE = 5;
@@ -23,4 +23,19 @@ export async function estimateIfHopeless(
     if (estimate < STRIDE * limit) break;
   }
   return null;
+}
+
+/** A page stands in for this many of about its weight, or for a quarter of a long document. */
+const GROUP = { pages: 5, most: 4 };
+
+/** For each page, the one that is encoded in its place while the rung is searched for. */
+export function standInsFor(weights: number[]): number[] {
+  const byWeight = [...weights.keys()].sort((a, b) => weights[a] - weights[b] || a - b);
+  const groups = Math.min(GROUP.most, Math.ceil(weights.length / GROUP.pages));
+  const size = weights.length / groups;
+  const standIns: number[] = [];
+  for (const [rank, at] of byWeight.entries()) {
+    standIns[at] = byWeight[Math.floor((Math.floor(rank / size) + 0.5) * size)];
+  }
+  return standIns;
 }

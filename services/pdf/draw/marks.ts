@@ -14,8 +14,8 @@ type Note = Extract<Mark, { kind: "text" }>;
 /** A note comes with its text already shaped. */
 export type ReadyMark = Exclude<Mark, Note> | (Note & { shaped: ShapedText });
 
-/** Multiplied, as a marker's ink is, so that the print under it stays black. */
-export const HIGHLIGHT_STATE = { ca: HIGHLIGHT_OPACITY, BM: "Multiply" };
+/** Blended as on the screen. Multiplied, it would vanish on a dark ground. */
+export const HIGHLIGHT_STATE = { ca: HIGHLIGHT_OPACITY };
 
 /** One path for all, so that boxes which overlap are no darker there. */
 function fill(rects: Rect[]): string {

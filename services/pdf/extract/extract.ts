@@ -9,6 +9,7 @@ import { keptCatalog } from "./catalog";
 import { leaveOut } from "./leaveOut";
 import { copyParts, createGatherer, type Part } from "./parts";
 import { createPruner } from "./resources";
+import { findSplitPages } from "./splitPages";
 import type { Context } from "../../context";
 import { contentsOf } from "../read/content";
 import { INHERITED, readPages } from "../read/pages";
@@ -28,7 +29,10 @@ interface Wanted {
 export type PicturePage = ScanPage & { sheet: Size };
 
 export interface Extract {
-  /** For each page, what it takes as it is. A part that pages share is the same object in each. */
+  /**
+   * For each page, what it takes as it is: infinitely much if it can go only as a picture. A part
+   * that pages share is the same object in each.
+   */
   weights: { bytes: number }[][];
   /** `pictures` has an item for each page: null keeps it as it is. */
   write(to: string, pictures: (PicturePage | null)[]): Promise<void>;
@@ -36,6 +40,8 @@ export interface Extract {
 
 /** The entries of Table 30 that bear on how a page looks. */
 const SHOWN = [...INHERITED, "Contents", "Group", "UserUnit"];
+
+const uncopiable = () => [{ bytes: Infinity }];
 
 export async function openExtract(
   ctx: Context,
@@ -60,9 +66,10 @@ export async function openExtract(
   const [weights, whole] = [pages.map(({ parts }) => parts), leaves.length === all.length];
   // Read now, so that any damage shows while the file can still be rewritten.
   await gather(await keptCatalog(pdf, weights.flat(), whole));
+  const split = await findSplitPages(pdf, all, leaves);
 
   return {
-    weights,
+    weights: weights.map((parts, at) => (split.has(leaves[at]) ? uncopiable() : parts)),
     async write(to, pictures) {
       const parts = pages.flatMap((page, at) => (pictures[at] ? [] : page.parts));
       // Where every page had to become a picture, there is no room for an outline either.
@@ -88,7 +95,7 @@ export async function openExtract(
 /** For a file that PDFium can draw but we cannot take apart: no page can be kept as it is. */
 export function picturesOnly(ctx: Context, { indexes, date }: Wanted): Extract {
   return {
-    weights: indexes.map(() => [{ bytes: Infinity }]),
+    weights: indexes.map(uncopiable),
     async write(to, pictures) {
       const copy = await startPdf(ctx, to, date);
       for (const picture of pictures) if (picture) await copy.addPicture(picture, picture.sheet);

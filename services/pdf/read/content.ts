@@ -1,4 +1,4 @@
-// Skims content streams (7.8.2) for the two things that a copy must know of them.
+// Skims content streams (7.8.2) for the few things that a copy must know of them.
 import { PDFArray, type PDFDict, type PDFName, type PDFObject } from "pdf-lib";
 
 import { nameOf } from "./parser";
@@ -16,7 +16,7 @@ interface Skimmed {
 }
 
 /** A comment, the start of a string, a name, or one of three operators (7.2.2). */
-const TOKEN = /%[^\r\n]*|\(|\/[^\0\t\n\f\r ()<>[\]{}/%]*|(?:q|Q|ID)(?![^\0\s(<[/%])/g;
+const SKIMMED = /%[^\r\n]*|\(|\/[^\0\t\n\f\r ()<>[\]{}/%]*|(?:q|Q|ID)(?![^\0\s(<[/%])/g;
 const IN_STRING = /\\[^]|[()]/g;
 /** 8.9.7 gives no length, so an inline image ends at the first EI that plain text follows. */
 const IMAGE_END = /EI(?=\s[\s -~]{10}|\s[\s -~]*$)/g;
@@ -53,22 +53,34 @@ async function textOf(pdf: Reader, streams: Stored[]): Promise<string> {
   return parts.join("");
 }
 
-export async function skim(pdf: Reader, streams: Stored[]): Promise<Skimmed> {
+/** Passes over strings and inline images, so `tokens` must match the `(` and the `ID` that open them. */
+export async function scan(
+  pdf: Reader,
+  streams: Stored[],
+  tokens: RegExp,
+  take: (token: string) => void,
+): Promise<void> {
   const text = await textOf(pdf, streams);
-  const names = new Set<string>();
-  let [depth, lowest] = [0, 0];
   for (let at = 0, paced = 0; at < text.length;) {
-    const { token, end } = matchFrom(TOKEN, text, at);
+    const { token, end } = matchFrom(tokens, text, at);
     at = end;
     if (token === "(") at = stringEnd(text, at);
     else if (token === "ID") at = matchFrom(IMAGE_END, text, at).end;
-    else if (token === "q") depth++;
-    else if (token === "Q") lowest = Math.min(lowest, --depth);
-    else if (token?.startsWith("/")) names.add(token.slice(1));
+    else if (token && !token.startsWith("%")) take(token);
     if (at - paced < SLICE_BYTES) continue;
     paced = at;
     await pdf.pace();
   }
+}
+
+export async function skim(pdf: Reader, streams: Stored[]): Promise<Skimmed> {
+  const names = new Set<string>();
+  let [depth, lowest] = [0, 0];
+  await scan(pdf, streams, SKIMMED, (token) => {
+    if (token === "q") depth++;
+    else if (token === "Q") lowest = Math.min(lowest, --depth);
+    else names.add(token.slice(1));
+  });
   return { names: [...names].map(nameOf), depth, lowest };
 }
 

@@ -7,7 +7,7 @@ import { PDFDocument } from "pdf-lib";
 
 import { climbDown } from "@/services/export/fit/ladder";
 import { createPlanner } from "@/services/export/fit/plan";
-import { estimateIfHopeless } from "@/services/export/fit/sample";
+import { estimateIfHopeless, standInsFor } from "@/services/export/fit/sample";
 import { sayError } from "@/services/language";
 import { startApp } from "@/test/support/device";
 import {
@@ -150,8 +150,15 @@ test("a heavy font is shed by making pictures of all the pages that share it, an
   ]);
 });
 
-test("spare bytes go to as many better pages as they pay for", () => {
+test("spare bytes go to as many better pages as they pay for, and no other is encoded", async () => {
   const sized = (...sizes) => sizes.map((bytes) => ({ bytes }));
   const planner = createPlanner(sized(99, 99, 99).map((part) => [part]));
-  expect(planner.improve(sized(10, 20, 30), sized(13, 26, 39), 13)).toEqual(sized(13, 20, 39));
+  const betterOf = jest.fn(async (at) => sized(13, 26, 39)[at]);
+  expect(await planner.improve(sized(10, 20, 30), betterOf, 13)).toEqual(sized(13, 20, 39));
+  expect(betterOf.mock.calls.flat()).toEqual([2, 0]);
+});
+
+test("pages of like weight share a stand-in, and no document has more than four", () => {
+  expect(standInsFor([90, 1, 80, 2, 70, 3])).toEqual([2, 3, 2, 3, 2, 3]);
+  expect(new Set(standInsFor(Array(500).fill(Infinity))).size).toBe(4);
 });

@@ -83,29 +83,40 @@ test.each([
   expect(pdfPixels(file).share(highlighted, HIGHLIGHT.rects[0])).toBe(1);
 });
 
-test("a mark shows over a form field's background, and the field keeps its look and value", async () => {
+test("a mark shows over tinted fields and a stamp, and the fields can still be filled", async () => {
   const field = (more) =>
-    `<< /Subtype /Widget /FT /Tx /MK << /BG [1 1 0] >> /DA (/F 9 Tf) ${more} >>`;
+    `<< /Subtype /Widget /F 4 /FT /Tx /MK << /BG [1 1 0] >> /DA (/F 9 Tf) ${more} >>`;
   const objects = {
-    ...pagesOf([{ entries: "/Annots [4 0 R 6 0 R]" }], {
+    ...pagesOf([{ entries: "/Annots [4 0 R 6 0 R 7 0 R]" }], {
       catalog: "/AcroForm << /Fields [4 0 R 6 0 R] /DR 3 0 R >>",
     }),
     4: field("/T (town) /V (Nashik) /Rect [10 350 210 390] /AP << /N 5 0 R >>"),
-    5: stream("1 1 0 rg 5 5 100 20 re f", "/Subtype /Form /BBox [5 5 105 25]"),
+    5: stream("1 1 0 rg 5 5 100 20 re f 0 g 85 10 10 10 re f", "/Subtype /Form /BBox [5 5 105 25]"),
     6: field("/T (sign) /Rect [10 250 210 290]"),
+    7: "<< /Subtype /Stamp /Rect [10 150 210 190] /AP << /N 5 0 R >> >>",
   };
   const document = await importBytes(ctx, rawPdf({ objects }));
-  const rects = [20, 120].map((y) => ({ x: 20, y, w: 100, h: 20 }));
-  await mark(ctx, document, 0, { kind: "underline", color: "#0000FF", rects });
+  const rects = [20, 120, 220].map((y) => ({ x: 20, y, w: 100, h: 20 }));
+  await mark(ctx, document, 0, { kind: "underline", color: "#FF0000", rects });
   const file = await share(ctx, document);
   const { at } = pdfPixels(file);
-  expect([at(70, 39), at(70, 139), at(12, 12), at(208, 48)]).toEqual([
-    [0, 0, 255],
-    [0, 0, 255],
-    [255, 255, 0],
-    [255, 255, 0],
+  const [red, tint, black] = ["255,0,0", "255,255,0", "0,0,0"];
+  expect(
+    rects.map(({ y }) => [at(70, y + 19), at(205, y + 25), at(180, y + 10)].map(String)),
+  ).toEqual([
+    [red, tint, black],
+    [red, tint, tint],
+    [red, tint, black],
   ]);
-  expect(JSON.parse(throughQpdf(file, "--json")).acroform.fields[0].value).toBe("u:Nashik");
+  expect(JSON.parse(throughQpdf(file, "--json")).acroform.fields).toMatchObject([
+    { value: "u:Nashik", annotation: { annotationflags: 4 } },
+    { annotation: { annotationflags: 4 } },
+  ]);
+});
+
+test("a highlight shows on a dark ground, as it does on the screen", async () => {
+  const file = await exported([{ content: "0 0 300 400 re f" }], [HIGHLIGHT]);
+  expect(pdfPixels(file).at(50, 37)).toEqual([89, 0, 89]);
 });
 
 test("a page that is listed twice is marked only where the mark was made", async () => {

@@ -74,6 +74,50 @@ test.each(["table", "stream"])(
   },
 );
 
+describe("two pages that share one drawing", () => {
+  const SHEET = "BT /F 9 Tf 5 20 Td (Wanted) Tj 60 0 Td (SECRET half) Tj ET";
+  const [LEFT, RIGHT] = ["/MediaBox [0 0 60 40]", "/MediaBox [60 0 120 40]"];
+
+  async function firstOf(pages) {
+    const objects = {
+      ...pagesOf(pages, {
+        resources: `${HELVETICA} /XObject << /Sheet 4 0 R /Moved 5 0 R /Photo 6 0 R >>`,
+      }),
+      4: stream(SHEET, "/Subtype /Form /BBox [0 0 120 40]"),
+      5: stream("/Sheet Do", "/Subtype /Form /BBox [60 0 120 40] /Matrix [1 0 0 1 -60 0]"),
+      6: stream(
+        "WantedSECRET",
+        "/Subtype /Image /Width 12 /Height 1 /BitsPerComponent 8 /ColorSpace /DeviceGray",
+      ),
+    };
+    if (!pages[1].content) objects[12] = objects[12].replace("13 0 R", "11 0 R");
+    return share(ctx, await importBytes(ctx, rawPdf({ objects })), { pages: [0] });
+  }
+
+  test.each([
+    ["their boxes", { content: SHEET, entries: LEFT }, { entries: RIGHT }],
+    ["a form", { content: "/Sheet Do", entries: LEFT }, { content: "/Moved Do", entries: LEFT }],
+    [
+      "a clip",
+      {
+        content: "q 60 0 0 9 0 0 cm 0 0 .5 1 re W n /Photo Do Q BT /F 9 Tf 5 20 Td (Wanted) Tj ET",
+        entries: LEFT,
+      },
+      { content: "30 0 m 60 0 l 60 40 l 30 40 l h W* n 60 0 0 9 0 0 cm /Photo Do", entries: LEFT },
+    ],
+  ])("cut in half by %s: one does not carry the other", async (_, ...pages) => {
+    const file = await firstOf(pages);
+    expect(insides(file)).not.toContain("SECRET");
+    expect(pdfText(file).map((text) => text.trim())).toEqual(["Wanted"]);
+    expect(pdfPixels(file).share(inked)).toBeGreaterThan(0.01);
+  });
+
+  test("and show the same part of it stay as they are", async () => {
+    const page = { content: "/Sheet Do", entries: LEFT };
+    expect(insides(await firstOf([page, page]))).toContain(SHEET);
+  });
+});
+
 test("a page that cannot be taken apart goes as a picture, with its text", async () => {
   const objects = {
     ...pagesOf([{}, {}]),
