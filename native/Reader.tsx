@@ -1,9 +1,9 @@
 // The platform's PDF view, on react-native-pdf. It counts pages from 1, and loads the file again
 // whenever a native prop changes, so none ever does.
 import { useImperativeHandle, useRef, useState } from "react";
-import { StyleSheet } from "react-native";
 import Pdf, { type PdfRef } from "react-native-pdf";
 
+import { useTheme } from "@/hooks/useTheme";
 import type { ReaderProps } from "@/types/device";
 
 import { uriOf } from "./places";
@@ -13,7 +13,9 @@ const MAX_SCALE = 5;
 
 export function Reader({ ref, path, startPage, onPage, onScale, onError }: ReaderProps) {
   const view = useRef<PdfRef>(null);
-  const [opening] = useState({ source: { uri: uriOf(path) }, page: startPage + 1 });
+  // Android paints a clear ground white, and the pages would have no edges.
+  const style = { flex: 1, backgroundColor: useTheme().colors.desk };
+  const [opening] = useState({ source: { uri: uriOf(path) }, page: startPage + 1, style });
   useImperativeHandle(ref, () => ({ goTo: (index) => view.current?.setPage(index + 1) }), []);
   return (
     <Pdf
@@ -26,9 +28,6 @@ export function Reader({ ref, path, startPage, onPage, onScale, onError }: Reade
       onPageChanged={(page) => onPage(page - 1)}
       onScaleChanged={onScale}
       onError={() => onError()}
-      style={styles.reader}
     />
   );
 }
-
-const styles = StyleSheet.create({ reader: { flex: 1, backgroundColor: "transparent" } });

@@ -1,13 +1,14 @@
 // The preview and the shutter, on expo-camera.
-import { Camera as ExpoCamera, CameraView, type PermissionResponse } from "expo-camera";
+import { Camera as ExpoCamera, CameraView } from "expo-camera";
 import { File } from "expo-file-system";
 import { useImperativeHandle, useRef } from "react";
 import { StyleSheet } from "react-native";
 
 import { MIME } from "@/constants/files";
-import type { Camera, PermissionState, PreviewProps } from "@/types/device";
+import type { Camera, PreviewProps } from "@/types/device";
 import type { OutsideFile } from "@/types/files";
 
+import { permissionFrom } from "./permission";
 import { writing } from "./space";
 
 async function shootWith(view: CameraView | null): Promise<OutsideFile> {
@@ -37,14 +38,10 @@ function Preview({ ref, torch, onReady, onError }: PreviewProps) {
   );
 }
 
-function stateOf({ status }: PermissionResponse): PermissionState {
-  return status === "undetermined" ? "undecided" : status;
-}
-
 export const camera: Camera = {
-  permission: {
-    state: () => ExpoCamera.getCameraPermissionsAsync().then(stateOf),
-    request: () => ExpoCamera.requestCameraPermissionsAsync().then(stateOf),
-  },
+  permission: permissionFrom(
+    ExpoCamera.getCameraPermissionsAsync,
+    ExpoCamera.requestCameraPermissionsAsync,
+  ),
   Preview,
 };

@@ -6,7 +6,6 @@ import {
   clearLastNotificationResponse,
   getLastNotificationResponse,
   getPermissionsAsync,
-  type NotificationPermissionsStatus,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
@@ -14,27 +13,16 @@ import {
 } from "expo-notifications";
 import { Platform } from "react-native";
 
-import type { Notifications, PermissionState } from "@/types/device";
+import type { Notifications } from "@/types/device";
+
+import { permissionFrom } from "./permission";
 
 const CHANNEL = "reminders";
 
-let asked = false;
-
-/** From Android 13 on, the status is "denied" even before the user has been asked. */
-function stateOf({ granted, canAskAgain }: NotificationPermissionsStatus): PermissionState {
-  if (granted) return "granted";
-  return canAskAgain && !asked ? "undecided" : "denied";
-}
-
 export const notifications: Notifications = {
-  permission: {
-    state: () => getPermissionsAsync().then(stateOf),
-    async request() {
-      const answer = await requestPermissionsAsync({ ios: { allowAlert: true } });
-      asked = true;
-      return stateOf(answer);
-    },
-  },
+  permission: permissionFrom(getPermissionsAsync, () =>
+    requestPermissionsAsync({ ios: { allowAlert: true } }),
+  ),
   async schedule({ title, body, channel }, date) {
     if (Platform.OS === "android") {
       await setNotificationChannelAsync(CHANNEL, {

@@ -59,9 +59,17 @@ function View() {
   return life && <HostPage key={life.id} {...life} />;
 }
 
-async function start(events: EngineEvents): Promise<EngineLink> {
+async function start({ onMessage, onDeath }: EngineEvents): Promise<EngineLink> {
   const id = ++lives;
   const stop = () => useHost.setState(({ life }) => ({ life: life?.id === id ? null : life }));
+  const events = {
+    onMessage,
+    // A page that dies before it is ready has given no link by which to stop it.
+    onDeath() {
+      stop();
+      onDeath();
+    },
+  };
   await installEngine();
   return new Promise((resolve) => {
     useHost.setState({ life: { id, events, onReady: (send) => resolve({ send, stop }) } });

@@ -7,6 +7,7 @@ import { requireNativeModule } from "expo";
 import { createRef } from "react";
 import { Linking, View } from "react-native";
 
+import { PALETTES } from "@/constants/theme";
 import { explain } from "@/core/jobs";
 import { createEngine } from "@/engine/client";
 import { phone } from "@/native";
@@ -50,7 +51,9 @@ test("the reader counts pages from 0, and loads its file only once", async () =>
   reader.current.goTo(0);
   screen.rerender(<Reader ref={reader} path="a.pdf" startPage={0} onPage={jest.fn()} />);
   expect(onPage.mock.calls).toEqual([[2], [0]]);
-  expect(pdfLoads.mock.calls).toMatchObject([[{ page: 3 }]]);
+  expect(pdfLoads.mock.calls).toMatchObject([
+    [{ page: 3, style: { backgroundColor: PALETTES.light.desk } }],
+  ]);
 });
 
 test("the recogniser gives what each platform knows, and never sends ML Kit a missing file", async () => {
@@ -99,6 +102,12 @@ test("the engine is copied only when it has changed, and comes back after its We
   fs.writeFileSync(installed("stamp"), "of an older release");
   await liveAndDie();
   expect(differs("latin.ttf")).toBe(false);
+
+  fs.rmSync(installed("host.html"));
+  const refused = jest.fn();
+  engine.call("inspectPdf", { path: "a.pdf" }).catch(refused);
+  await waitFor(() => expect(refused.mock.calls).toMatchObject([[{ key: "errors.engineDown" }]]));
+  await waitFor(() => expect(screen.queryByTestId("engine")).toBeNull());
 });
 
 test("files from other apps arrive once, under their names, even if they came before start-up", async () => {

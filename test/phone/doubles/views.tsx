@@ -17,7 +17,20 @@ function useStart(start) {
   }, []);
 }
 
-export const cameraPermission = { status: "undetermined", answer: "granted" };
+/** The names of the views that throw when they are drawn. */
+export const crashing = new Set();
+
+function NativeView(props) {
+  if (crashing.has(props.testID)) throw new Error(`The ${props.testID} crashed`);
+  return <View {...props} />;
+}
+
+/** On Android, as it is once an earlier "Only this time" has run out. */
+const cameraPermission = {
+  status: android ? "denied" : "undetermined",
+  granted: false,
+  canAskAgain: true,
+};
 
 /** Small, since Skia draws it without a GPU here. */
 async function smallPhoto() {
@@ -41,16 +54,15 @@ function CameraView({ ref, ...props }) {
       return !android && jpeg.length > disk.free ? {} : { uri: cached("Camera", jpeg) };
     },
   }));
-  return <View testID="camera" {...props} />;
+  return <NativeView testID="camera" {...props} />;
 }
 
 export const expoCamera = {
   CameraView,
   Camera: {
-    getCameraPermissionsAsync: async () => ({ status: cameraPermission.status }),
-    requestCameraPermissionsAsync: async () => ({
-      status: (cameraPermission.status = cameraPermission.answer),
-    }),
+    getCameraPermissionsAsync: async () => cameraPermission,
+    requestCameraPermissionsAsync: async () =>
+      Object.assign(cameraPermission, { status: "granted", granted: true }),
   },
 };
 
@@ -65,7 +77,7 @@ export function Pdf({ ref, ...props }) {
     else props.onError(new Error("Load pdf failed"));
   });
   useImperativeHandle(ref, () => ({ setPage: (page) => props.onPageChanged(page) }));
-  return <View testID="reader" {...props} />;
+  return <NativeView testID="reader" {...props} />;
 }
 
 /** Runs the real worker in Node. The host page itself is tested in Chromium. */
