@@ -10,14 +10,29 @@ const ASSET = /\.(html|script|ttf)$/;
 
 function needsBabel(source, file) {
   if (!file.includes("node_modules") || /@flow|jest\.mock/.test(source)) return true;
-  return /sortables|color-picker/.test(file) && /worklet|useAnimated|useDerived/.test(source);
+  return file.includes("sortables") && /worklet|useAnimated|useDerived/.test(source);
 }
 
+/** Babel's output differs between the platforms only where a file asks for EXPO_OS. */
+const forBothPlatforms = new Map();
+
 exports.createTransformer = ({ platform }) => {
-  const caller = { name: "metro", bundler: "jest", platform, supportsReactCompiler: true };
+  const caller = {
+    name: "metro",
+    bundler: "jest",
+    engine: "hermes",
+    platform,
+    supportsReactCompiler: true,
+  };
   const babel = babelJest.createTransformer({ presets: ["babel-preset-expo"], caller });
   const setUp = platform + readFileSync(module.filename) + readFileSync("package-lock.json");
   const salt = createHash("md5").update(setUp);
+  function throughBabel(source, file, options) {
+    const key = file + source;
+    const output = forBothPlatforms.get(key) ?? babel.process(source, file, options);
+    if (!source.includes("EXPO_OS")) forBothPlatforms.set(key, output);
+    return output;
+  }
   return {
     getCacheKey: (source, file) =>
       salt
@@ -27,7 +42,7 @@ exports.createTransformer = ({ platform }) => {
     process(source, file, options) {
       // An asset becomes its own path, by which the double of expo-asset finds it.
       if (ASSET.test(file)) return { code: `module.exports = ${JSON.stringify(file)}` };
-      if (needsBabel(source, file)) return babel.process(source, file, options);
+      if (needsBabel(source, file)) return throughBabel(source, file, options);
       return transformSync(source, {
         loader: /\.(tsx?)$/.exec(file)?.[1] ?? "jsx",
         format: "cjs",
