@@ -34,6 +34,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      // On a phone, only a View knows aria-live by that name.
+      accessibilityLiveRegion={rest["aria-live"] === "polite" ? "polite" : undefined}
       {...rest}
       style={[
         typeFor(wordsOf(rest.children), size, weight),
