@@ -6,6 +6,7 @@ import { create } from "zustand";
 interface Layer {
   id: number;
   content: ReactNode;
+  close(): void;
 }
 
 export interface ToastAction {
@@ -29,11 +30,12 @@ export function present<Answer = void>(
   Keyboard.dismiss();
   return new Promise((resolve) => {
     const id = nextId++;
-    const content = draw((answer) => {
-      useOverlay.setState(({ layers }) => ({ layers: layers.filter((layer) => layer.id !== id) }));
+    const close = (answer?: Answer) => {
+      useOverlay.setState(({ layers }) => ({ layers: layers.filter((shown) => shown.id !== id) }));
       resolve(answer);
-    });
-    useOverlay.setState(({ layers }) => ({ layers: [...layers, { id, content }], toast: null }));
+    };
+    const layer = { id, content: draw(close), close };
+    useOverlay.setState(({ layers }) => ({ layers: [...layers, layer], toast: null }));
   });
 }
 

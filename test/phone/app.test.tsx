@@ -3,12 +3,13 @@ import fs from "node:fs";
 import path from "node:path";
 
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import Sqlite from "better-sqlite3";
 import { BackHandler } from "react-native";
 
 import { android, filesBelow, folders, pathOf, storeIn } from "./doubles/handset";
 import { openWith, shareSheet, willPickDocument } from "./doubles/otherApps";
 import { display, tapNotification, tray } from "./doubles/system";
-import { pdfLoads } from "./doubles/views";
+import { crashing, Pdf, pdfLoads } from "./doubles/views";
 import { launch, pressBack, see, tap, until } from "./launch";
 import { checkWorklets } from "./worklets";
 import { pdfFaults, pdfText } from "../support/readers";
@@ -22,12 +23,27 @@ const nativeView = (name) => screen.queryByTestId(name, { includeHiddenElements:
 
 jest.setTimeout(300_000);
 
-test("a scan is saved, read and shared, and the camera is let go", async () => {
+test("a newer or damaged database is named and left as it is, and the app starts once it is gone", async () => {
+  const newer = new Sqlite(":memory:").exec("PRAGMA user_version = 99").serialize();
+  const file = storeIn(path.join(folders.documents, "SQLite"), "tipan.db", newer);
   launch();
   expect(display.splash).toBe(true);
-  await until(() => screen.getByText("No documents yet"));
-  expect(display.splash).toBe(false);
+  await until(() => screen.getByText(/saved by a newer version/));
+  expect([display.splash, fs.readFileSync(file).equals(newer)]).toEqual([false, true]);
 
+  const damaged = newer.fill(7);
+  fs.writeFileSync(file, damaged);
+  await tap("Try again");
+  await until(() => screen.getByText(/is damaged/));
+  expect(fs.readFileSync(file).equals(damaged)).toBe(true);
+
+  fs.rmSync(file);
+  await tap("Try again");
+  await until(() => screen.getByText("No documents yet"));
+});
+
+test("a scan is saved, read and shared, and the camera is let go", async () => {
+  launch();
   await tap("Scan", "tab");
   await tap("Take photo");
   await see("Done");
@@ -102,6 +118,33 @@ test("a file from another app opens, and a protected one is refused", async () =
   openWith(theirs("Scanned notice.pdf"));
   await until(() => expect(nativeView("reader")).not.toBeNull());
   expect(screen.getByText("Scanned notice")).toBeOnTheScreen();
+});
+
+test("a crash in a tab, a screen or a dialog shows a way back", async () => {
+  const logging = jest.spyOn(console, "error").mockImplementation(() => {});
+  const seeCrash = () => until(() => screen.getByText("This screen stopped working"));
+  crashing.add("camera").add("reader");
+  launch();
+  await tap("Scan", "tab");
+  await seeCrash();
+  await tap("Back to Files");
+
+  await tap(/^Office papers/, "link");
+  await seeCrash();
+  await tap("Back to Files");
+  await see("Import");
+
+  const answer = require("@/components/overlay").present(() => <Pdf />);
+  await seeCrash();
+  await tap("Close");
+  expect(await answer).toBeUndefined();
+
+  await tap(/^Office papers/, "link");
+  await seeCrash();
+  crashing.clear();
+  await tap("Try again");
+  await see("Highlight");
+  logging.mockRestore();
 });
 
 test("the worklets of all those screens can run on the UI thread", () => {
