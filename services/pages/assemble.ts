@@ -19,6 +19,7 @@ import { requireSpace } from "../storage";
 import { writeThumbnail } from "../thumbnails";
 import { type Assembly, type Part, preparePart } from "./parts";
 import type { Source } from "./sources";
+import { fromExcerpts } from "./trim";
 
 type Heir = NonNullable<Part["heirOf"]> & Pick<Part, "page">;
 
@@ -43,7 +44,7 @@ async function checkLimits(ctx: Context, sources: Source[]): Promise<void> {
 async function writePdf(
   ctx: Context,
   parts: Part[],
-  { to, date, scratch }: { to: string; date: Date; scratch: string },
+  { to, date, scratch, sources }: { to: string; date: Date; scratch: string; sources: Source[] },
   { signal }: Job,
 ): Promise<void> {
   const fresh = parts.flatMap((part) => (part.stored ? [] : [part.page]));
@@ -52,9 +53,10 @@ async function writePdf(
 
   const path = `${scratch}/fresh.pdf`;
   if (fresh.length > 0) await writeScanPdf(ctx, { to: path, date, pages: fresh }, { signal });
-  const pages = parts.map((part) =>
+  const stored = parts.map((part) =>
     part.stored ? part.stored : ({ path, index: fresh.indexOf(part.page), turn: 0 } as const),
   );
+  const pages = await fromExcerpts(ctx, stored, { sources, scratch }, { signal });
   await ctx.engine.call("gatherPages", { pages, to }, { signal });
   await stampDate(ctx, to, date);
 }
@@ -88,7 +90,7 @@ export async function assemble(
 
   const [filePath, thumbPath] = [`${into.folder}/document.pdf`, `${into.folder}/thumbnail.jpg`];
   const date = new Date(sources[0].document.docDate);
-  await writePdf(ctx, parts, { to: filePath, date, scratch: into.scratch }, job);
+  await writePdf(ctx, parts, { to: filePath, date, scratch: into.scratch, sources }, job);
   await refuseIfTooLarge(ctx, [filePath]);
   await writeThumbnail(ctx, filePath, parts[0].page, thumbPath);
 

@@ -56,7 +56,8 @@ export async function startTries(ctx: Context, order: Order, folder: string, job
 
   async function pictureOf(at: number, rung: number, standIn = at): Promise<Picture | null> {
     const stays = rung === AS_IT_IS ? planner.own[at] < Infinity : !planner.mayShrink(at);
-    return stays ? null : encode(standIn, Math.max(0, rung));
+    // A copy, since the planner counts an object once however many pages have it.
+    return stays ? null : { ...(await encode(standIn, Math.max(0, rung))) };
   }
 
   async function plansOn(rung: number, standIns?: number[]): Promise<Plan[]> {

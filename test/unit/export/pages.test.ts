@@ -1,6 +1,7 @@
 import fs from "node:fs";
 
 import { addDocument, getPages } from "@/services/library";
+import { extractPages } from "@/services/pages";
 import { startApp } from "@/test/support/device";
 import {
   HIGHLIGHT,
@@ -71,6 +72,11 @@ test.each(["table", "stream"])(
     expect(JSON.parse(throughQpdf(file, "--json")).acroform.fields).toMatchObject([
       { fullname: "person.town", value: "u:Nashik" },
     ]);
+
+    const [{ id }] = await getPages(ctx.db, document.id);
+    const extracted = await share(ctx, await extractPages(ctx, document.id, [{ id, turn: 0 }]));
+    expect(pdfText(extracted)).toEqual([expect.stringContaining("Wanted")]);
+    expect(insides(extracted)).not.toContain("SECRET");
   },
 );
 
