@@ -1,31 +1,35 @@
 // What an annotation from outside the app, such as one in a backup, must look like.
-import { z } from "zod";
+import * as v from "valibot";
 
 import { FONT_SIZE } from "@/constants/limits";
-import { ROTATIONS } from "@/core/geometry/turns";
+import { box, count, date, oneOrMore, point, positive, rotation } from "@/core/schemas";
 import type { Annotation } from "@/types/annotations";
 
-const point = z.object({ x: z.number(), y: z.number() });
-const rect = point.extend({ w: z.number().nonnegative(), h: z.number().nonnegative() });
+const rect = v.pipe(
+  box,
+  v.check(({ w, h }) => w >= 0 && h >= 0),
+);
 
-const placed = z.object({
-  id: z.string(),
-  pageId: z.string(),
-  createdAt: z.iso.datetime(),
-  rects: z.array(rect).length(1),
-  color: z.string().regex(/^#[\dA-F]{6}$/i),
-  turn: z.literal(ROTATIONS).optional(),
-});
+const placed = {
+  id: v.string(),
+  pageId: v.string(),
+  createdAt: date,
+  rects: v.pipe(v.array(rect), v.length(1)),
+  color: v.pipe(v.string(), v.regex(/^#[\dA-F]{6}$/i)),
+  turn: v.optional(rotation),
+};
 
-export const annotationSchema = z.discriminatedUnion("kind", [
-  placed.extend({ kind: z.enum(["highlight", "underline"]), rects: z.array(rect).min(1) }),
-  placed.extend({
-    kind: z.literal("text"),
-    text: z.string(),
-    fontSize: z.int().min(FONT_SIZE.min).max(FONT_SIZE.max),
+export const annotationSchema = v.variant("kind", [
+  v.object({ ...placed, kind: v.picklist(["highlight", "underline"]), rects: oneOrMore(rect) }),
+  v.object({
+    ...placed,
+    kind: v.literal("text"),
+    text: v.string(),
+    fontSize: v.pipe(count, v.minValue(FONT_SIZE.min), v.maxValue(FONT_SIZE.max)),
   }),
-  placed.extend({
-    kind: z.enum(["pen", "signature"]),
-    ink: z.object({ strokes: z.array(z.array(point).min(1)), width: z.number().positive() }),
+  v.object({
+    ...placed,
+    kind: v.picklist(["pen", "signature"]),
+    ink: v.object({ strokes: v.array(oneOrMore(point)), width: positive }),
   }),
-]) satisfies z.ZodType<Annotation>;
+]) satisfies v.GenericSchema<unknown, Annotation>;

@@ -1,4 +1,6 @@
 // Packs the library into one ZIP: the PDFs under their own names, and a record of all the rest.
+import * as v from "valibot";
+
 import { MIME } from "@/constants/files";
 import { createPacer } from "@/core/jobs";
 import { autoName, fileNameFor, nameKey } from "@/core/names";
@@ -58,7 +60,7 @@ async function gather(ctx: Context, scratch: string, document: Document, nth: nu
   // Parsing drops the paths, and proves that a restore will accept the record.
   await files.write(
     `${scratch}/${places.record}`,
-    asLine(recordSchema.parse({ pdf, hasThumbnail, facts: document, pages })),
+    asLine(v.parse(recordSchema, { pdf, hasThumbnail, facts: document, pages })),
   );
 
   await add(pdf, document.filePath);

@@ -1,10 +1,9 @@
 // The backup's layout and records. docs/formats.md describes them.
-import { z } from "zod";
+import * as v from "valibot";
 
-import { LANGUAGES } from "@/constants/languages";
 import { MAX_PDF_PAGES, MB } from "@/constants/limits";
-import { ROTATIONS } from "@/core/geometry/turns";
 import { nameProblem, patternProblem, tidyName } from "@/core/names";
+import { box, count, date, language, oneOrMore, positive, rotation } from "@/core/schemas";
 
 import { annotationSchema } from "../annotations";
 
@@ -26,70 +25,78 @@ export function placesOf(nth: number) {
   };
 }
 
-const date = z.iso.datetime({ offset: true });
-const count = z.int().nonnegative();
-const name = z.string().refine((text) => tidyName(text) !== "" && nameProblem(text) === null);
-const language = z.enum(LANGUAGES);
+const id = v.pipe(v.string(), v.uuid());
+const name = v.pipe(
+  v.string(),
+  v.check((text) => tidyName(text) !== "" && nameProblem(text) === null),
+);
 const [, , placedInk] = annotationSchema.options;
 
 /** What every release writes, so that a newer backup can be told from a foreign file. */
-export const stampSchema = z.object({ app: z.literal("tipan"), format: z.int().positive() });
+export const stampSchema = v.object({
+  app: v.literal("tipan"),
+  format: v.pipe(count, v.minValue(1)),
+});
 
 /** The lock and the reminder's dates belong to one phone, and stay behind. */
-export const preferencesSchema = z
-  .object({
-    theme: z.enum(["system", "light", "dark"]),
-    reduceMotion: z.boolean().nullable(),
-    footerLink: z.boolean(),
-    remindersOn: z.boolean(),
-    defaultLangs: z.array(language).min(1),
-    namePattern: z.string().refine((pattern) => patternProblem(pattern) === null),
-    language: language.nullable(),
-    sortBy: z.enum(["date", "name"]),
-    layout: z.enum(["list", "grid"]),
-  })
-  .partial();
+export const preferencesSchema = v.partial(
+  v.object({
+    theme: v.picklist(["system", "light", "dark"]),
+    reduceMotion: v.nullable(v.boolean()),
+    footerLink: v.boolean(),
+    remindersOn: v.boolean(),
+    defaultLangs: oneOrMore(language),
+    namePattern: v.pipe(
+      v.string(),
+      v.check((pattern) => patternProblem(pattern) === null),
+    ),
+    language: v.nullable(language),
+    sortBy: v.picklist(["date", "name"]),
+    layout: v.picklist(["list", "grid"]),
+  }),
+);
 
-export const manifestSchema = stampSchema.extend({
+export const manifestSchema = v.object({
+  ...stampSchema.entries,
   createdAt: date,
   documents: count,
-  folders: z.array(z.object({ id: z.uuid(), name })),
+  folders: v.array(v.object({ id, name })),
   preferences: preferencesSchema,
-  signature: placedInk.omit({ id: true, pageId: true, createdAt: true }).nullable(),
+  signature: v.nullable(v.omit(placedInk, ["id", "pageId", "createdAt"])),
 });
 
-const pageSchema = z.object({
-  rotation: z.literal(ROTATIONS),
-  width: z.number().positive(),
-  height: z.number().positive(),
-  edited: z.boolean(),
-  picture: z.object({ x: z.number(), y: z.number(), w: z.number(), h: z.number() }).nullable(),
-  footer: z.boolean(),
-  plain: z.boolean(),
-  hasImage: z.boolean(),
+const pageSchema = v.object({
+  rotation,
+  width: positive,
+  height: positive,
+  edited: v.boolean(),
+  picture: v.nullable(box),
+  footer: v.boolean(),
+  plain: v.boolean(),
+  hasImage: v.boolean(),
   /** The length of the page's line in pages.jsonl. */
-  contentBytes: count.max(MAX_RECORD_BYTES),
+  contentBytes: v.pipe(count, v.maxValue(MAX_RECORD_BYTES)),
 });
 
-export const recordSchema = z.object({
-  pdf: z.string(),
-  hasThumbnail: z.boolean(),
-  facts: z.object({
-    id: z.uuid(),
+export const recordSchema = v.object({
+  pdf: v.string(),
+  hasThumbnail: v.boolean(),
+  facts: v.object({
+    id,
     name,
     docDate: date,
     createdAt: date,
     updatedAt: date,
-    source: z.enum(["scan", "import"]),
-    ocrState: z.enum(["none", "running", "done", "failed"]),
-    ocrLanguages: z.array(language),
-    signed: z.boolean(),
-    folderId: z.uuid().nullable(),
-    favourite: z.boolean(),
+    source: v.picklist(["scan", "import"]),
+    ocrState: v.picklist(["none", "running", "done", "failed"]),
+    ocrLanguages: v.array(language),
+    signed: v.boolean(),
+    folderId: v.nullable(id),
+    favourite: v.boolean(),
     lastPage: count,
   }),
-  pages: z.array(pageSchema).min(1).max(MAX_PDF_PAGES),
+  pages: v.pipe(oneOrMore(pageSchema), v.maxLength(MAX_PDF_PAGES)),
 });
 
-export type Manifest = z.infer<typeof manifestSchema>;
-export type DocumentRecord = z.infer<typeof recordSchema>;
+export type Manifest = v.InferOutput<typeof manifestSchema>;
+export type DocumentRecord = v.InferOutput<typeof recordSchema>;

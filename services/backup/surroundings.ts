@@ -1,4 +1,6 @@
 // What a library holds beside its documents. A restore fills gaps in these, and overwrites none.
+import * as v from "valibot";
+
 import { nameKey } from "@/core/names";
 
 import { keepSignature, keptSignature } from "../annotations";
@@ -12,7 +14,7 @@ type Surroundings = Pick<Manifest, "folders" | "preferences" | "signature">;
 export async function readSurroundings({ db }: Context): Promise<Surroundings> {
   return {
     folders: await listFolders(db),
-    preferences: preferencesSchema.parse(await chosenSettings(db)),
+    preferences: v.parse(preferencesSchema, await chosenSettings(db)),
     signature: await keptSignature(db),
   };
 }

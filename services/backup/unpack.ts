@@ -1,6 +1,6 @@
 // Takes a backup apart into a scratch folder and checks all of it, before the library is touched.
 // No name from the archive ever becomes a path: each file goes where we choose.
-import type { z } from "zod";
+import * as v from "valibot";
 
 import { createPacer, Refusal } from "@/core/jobs";
 import type { Job } from "@/types/jobs";
@@ -26,11 +26,11 @@ const MAX_GROWTH = 50;
 
 function parse<Value>(
   bytes: Uint8Array,
-  schema: z.ZodType<Value>,
+  schema: v.GenericSchema<unknown, Value>,
   cause: "damaged" | "foreign" = "damaged",
 ): Value {
   try {
-    return schema.parse(JSON.parse(new TextDecoder().decode(bytes)));
+    return v.parse(schema, JSON.parse(new TextDecoder().decode(bytes)));
   } catch {
     throw new Refusal(`backup.errors.${cause}`);
   }

@@ -1,5 +1,5 @@
 // A page's text and annotations together, so that both follow it into a copy, a rebuild or a backup.
-import { z } from "zod";
+import * as v from "valibot";
 
 import { moveMark } from "@/core/annotations";
 import type { Annotation } from "@/types/annotations";
@@ -16,9 +16,9 @@ export interface PageContent {
   annotations: Annotation[];
 }
 
-export const pageContentSchema = z.object({
+export const pageContentSchema = v.object({
   text: pageTextSchema,
-  annotations: z.array(annotationSchema),
+  annotations: v.array(annotationSchema),
 });
 
 export async function readPageContent(db: Queries, pageId: string): Promise<PageContent> {

@@ -1,30 +1,24 @@
 // Checks a page's text that comes from outside, as in a backup.
-import { z } from "zod";
+import * as v from "valibot";
 
-import { LANGUAGES } from "@/constants/languages";
-import { ROTATIONS } from "@/core/geometry/turns";
+import { box, language, rotation } from "@/core/schemas";
 import type { PageTextRecord } from "@/types/text";
 
-const box = z.object({ x: z.number(), y: z.number(), w: z.number(), h: z.number() });
-
-const lines = z.array(
-  z.object({
-    words: z.array(z.object({ text: z.string(), box })),
-    turn: z.literal(ROTATIONS).optional(),
-  }),
+const lines = v.array(
+  v.object({ words: v.array(v.object({ text: v.string(), box })), turn: v.optional(rotation) }),
 );
 
-const paragraph = z.object({
-  lang: z.enum(LANGUAGES),
-  confidence: z.number().min(0).max(1),
+const paragraph = v.object({
+  lang: language,
+  confidence: v.pipe(v.number(), v.minValue(0), v.maxValue(1)),
   lines,
 });
 
-export const pageTextSchema: z.ZodType<PageTextRecord | null> = z
-  .object({
+export const pageTextSchema: v.GenericSchema<unknown, PageTextRecord | null> = v.nullable(
+  v.object({
     layer: lines,
-    sound: z.boolean(),
-    recognised: z.array(paragraph).nullable(),
-    correction: z.object({ text: z.string(), lines }).nullable(),
-  })
-  .nullable();
+    sound: v.boolean(),
+    recognised: v.nullable(v.array(paragraph)),
+    correction: v.nullable(v.object({ text: v.string(), lines })),
+  }),
+);

@@ -1,3 +1,5 @@
+import * as v from "valibot";
+
 import { turnRect } from "@/core/geometry/turns";
 import { layCorrection } from "@/core/text/correct";
 import { plainText, wordsOf } from "@/core/text/lines";
@@ -86,7 +88,7 @@ test("a page's text comes back equal from a backup, and from a full turn", async
   const { pages } = await addTexts(ctx, "Kept", withOcr("महिला बचत", "महहला बचत"));
   await correctPage(ctx, pages[0].id, "महिला गट");
   const record = await readPageText(ctx.db, pages[0].id);
-  expect(pageTextSchema.parse(JSON.parse(JSON.stringify(record)))).toEqual(record);
+  expect(v.parse(pageTextSchema, JSON.parse(JSON.stringify(record)))).toEqual(record);
 
   const halfTurn = (text) => movePageText(text, (box) => turnRect(box, A4, 180), 180);
   expect(halfTurn(record).correction.lines[0]).toMatchObject({ turn: 180 });

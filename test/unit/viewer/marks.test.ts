@@ -1,3 +1,5 @@
+import * as v from "valibot";
+
 import { inkFrom, textFrame } from "@/core/annotations";
 import { overlapShare, wholeOf } from "@/core/geometry/rects";
 import { ROTATIONS } from "@/core/geometry/turns";
@@ -55,7 +57,7 @@ test("after any run of marking, erasing, undo and redo, the database holds what 
         else await (marks[action] ?? marks.make)({ before, after });
         expect(byId(await stored())).toEqual(byId(marks.store.getState().annotations));
       }
-      for (const mark of await stored()) expect(annotationSchema.parse(mark)).toEqual(mark);
+      for (const mark of await stored()) expect(v.parse(annotationSchema, mark)).toEqual(mark);
       while (marks.store.getState().done.length > 0) await marks.undo();
       expect(await stored()).toEqual([]);
     }),
