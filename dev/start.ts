@@ -28,6 +28,7 @@ buildSync({
   entryPoints: {
     "vendor/database": "dev/workers/database.ts",
     "vendor/files": "dev/workers/files.ts",
+    "vendor/recogniser": "dev/workers/recogniser.ts",
     // A service worker reaches only its own folder and below.
     storedFiles: "dev/workers/storedFiles.ts",
   },

@@ -2,11 +2,11 @@
 import type { Device } from "@/types/device";
 
 import { camera } from "./camera";
+import { connect } from "./connect";
 import { engine } from "./engine";
 import { lock } from "./lock";
 import { notifications } from "./notifications";
 import { pickers } from "./pickers";
-import { recogniser } from "./recogniser";
 import { sharing } from "./sharing";
 import { createStorage } from "./storage";
 import { system } from "./system";
@@ -15,7 +15,7 @@ export async function createBrowserDevice(): Promise<Device> {
   const storage = await createStorage();
   return {
     ...storage,
-    recogniser,
+    recogniser: connect<Device["recogniser"]>("recogniser", ["read"]),
     engine,
     camera,
     Reader: null,

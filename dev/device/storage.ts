@@ -2,22 +2,9 @@
 
 import type { Device } from "@/types/device";
 import type { Sql } from "@/types/sql";
-import { wrap } from "comlink";
 
+import { connect } from "./connect";
 import type { FileWorker } from "../workers/files";
-
-/** Gives plain functions, since React inspects what it is handed and a proxy answers anything. */
-function connect<Api>(name: string, methods: (keyof Api & string)[]): Api {
-  const script = `/vendor/${name}.js`;
-  const remote = wrap<Record<string, (...values: unknown[]) => unknown>>(
-    new Worker(script, { type: "module" }),
-  );
-  const call =
-    (method: string) =>
-    (...values: unknown[]) =>
-      remote[method](...values);
-  return Object.fromEntries(methods.map((method) => [method, call(method)])) as Api;
-}
 
 async function serveStoredFiles(): Promise<void> {
   const { serviceWorker } = navigator;

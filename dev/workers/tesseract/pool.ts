@@ -7,14 +7,16 @@ export const CORES = Math.min(navigator.hardwareConcurrency, 4);
 
 export type Model = "eng" | "hin" | "mar";
 
+const VENDOR = `${location.origin}/vendor`;
+
 const idle: Record<Model, Worker[]> = { eng: [], hin: [], mar: [] };
 const atWork = new Set<Promise<unknown>>();
 
 async function startWorker(model: Model): Promise<Worker> {
   const worker = await createWorker(model, OEM.LSTM_ONLY, {
-    workerPath: "/vendor/worker.min.js",
-    corePath: "/vendor",
-    langPath: "/vendor",
+    workerPath: `${VENDOR}/worker.min.js`,
+    corePath: VENDOR,
+    langPath: VENDOR,
     cacheMethod: "none",
     // The job's promise reports it; by default it would also be thrown at the page.
     errorHandler: () => {},

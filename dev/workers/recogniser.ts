@@ -3,9 +3,10 @@
 import { languageOf } from "@/core/text/languages";
 import type { Language } from "@/types/library";
 import type { RecognisedBlock, RecognisedLine, Recogniser } from "@/types/recogniser";
+import { expose } from "comlink";
 import type { Bbox, Line } from "tesseract.js";
 
-import { fileAt } from "../workers/opfs";
+import { fileAt } from "./opfs";
 import { type Grey, rowsOf, toGrey } from "./tesseract/grey";
 import { CORES, type Model, readLines } from "./tesseract/pool";
 import { cutStrips, sampleRows, type Strip } from "./tesseract/strips";
@@ -43,10 +44,10 @@ async function readStrip(model: Model, grey: Grey, strip: Strip): Promise<Recogn
   return { lines: own.map((line) => lineOf(line, model, strip.from)) };
 }
 
-export const recogniser: Recogniser = {
+expose({
   async read(path, script, languages) {
     const grey = await toGrey(await fileAt(path));
     const model = script === "latin" ? "eng" : await devanagariModel(grey, languages);
     return Promise.all(cutStrips(grey, CORES).map((strip) => readStrip(model, grey, strip)));
   },
-};
+} satisfies Recogniser);
