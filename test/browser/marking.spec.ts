@@ -7,7 +7,7 @@ import { pdfFaults, pdfPixels, pdfText } from "@/test/support/readers";
 import { expect, test } from "./support/test";
 import { PAPERS, storedPdf, viewerOf, wordBox, yellow } from "./support/viewer";
 
-test.use({ hasTouch: true });
+test.use({ hasTouch: true, contextOptions: { reducedMotion: "reduce" } });
 
 const inked = (colour) => Math.min(colour[0], colour[1], colour[2]) < 200;
 const red = ([r, g, b]) => r - g > 60 && r - b > 60;

@@ -49,6 +49,8 @@ export function createEncoder(ctx: Context, order: Order, folder: string, job: J
 
   return {
     rungs: fine + ENCODINGS.length,
+    /** The one that scans are saved on. */
+    usualRung: fine,
     async encode(at: number, rung: number) {
       throwIfCancelled(signal);
       const to = `${folder}/page-${at}-rung-${rung}`;

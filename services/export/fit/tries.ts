@@ -39,7 +39,7 @@ export async function startTries(ctx: Context, order: Order, folder: string, job
   const [copying, encoding] = limit === NO_LIMIT ? [job, quietly] : [quietly, job];
   const extract = await extractFor(ctx, order, folder, copying);
   const planner = createPlanner(extract.weights);
-  const { rungs, encode } = createEncoder(ctx, order, folder, encoding);
+  const { rungs, usualRung, encode } = createEncoder(ctx, order, folder, encoding);
   let written = 0;
 
   async function write(plan: Plan, { recognised } = { recognised: true }): Promise<Try> {
@@ -56,8 +56,9 @@ export async function startTries(ctx: Context, order: Order, folder: string, job
 
   async function pictureOf(at: number, rung: number, standIn = at): Promise<Picture | null> {
     const stays = rung === AS_IT_IS ? planner.own[at] < Infinity : !planner.mayShrink(at);
+    if (stays) return null;
     // A copy, since the planner counts an object once however many pages have it.
-    return stays ? null : { ...(await encode(standIn, Math.max(0, rung))) };
+    return { ...(await encode(standIn, rung === AS_IT_IS ? usualRung : rung)) };
   }
 
   async function plansOn(rung: number, standIns?: number[]): Promise<Plan[]> {

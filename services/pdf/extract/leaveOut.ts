@@ -15,6 +15,7 @@ async function annotationsOf(pdf: Reader, pages: Leaf[]): Promise<Set<PDFObject>
     for (const annotation of itemsOf(await pdf.get(dict, "Annots"))) found.add(annotation);
   }
   for (const annotation of found) {
+    await pdf.pace();
     const parent = entry(await pdf.resolve(annotation), "Parent");
     if (parent) found.add(parent);
   }
@@ -26,6 +27,7 @@ export async function leaveOut(pdf: Reader, all: Leaf[], wanted: Leaf[], footer:
   const swaps: Swaps = new Map(all.map(({ ref }) => [ref, null]));
   const kept = await annotationsOf(pdf, wanted);
   for (const annotation of await annotationsOf(pdf, all)) {
+    await pdf.pace();
     const name = await pdf.get(annotation, "NM");
     const isFooter = name instanceof PDFString && name.asString() === FOOTER_NAME;
     if (!kept.has(annotation) || (isFooter && !footer)) swaps.set(annotation, null);

@@ -2,7 +2,6 @@
 // Clauses cited in this area are those of ISO 32000-1.
 import {
   mergeIntoTypedArray,
-  PDFCrossRefSection,
   PDFCrossRefStream,
   type PDFDict,
   PDFHeader,
@@ -13,6 +12,7 @@ import {
   PDFTrailerDict,
 } from "pdf-lib";
 
+import { createPacer } from "@/core/jobs";
 import type { FileStore } from "@/types/files";
 
 import { bytesOf, type Entries, make } from "./objects";
@@ -37,16 +37,33 @@ export interface Writer {
   finish(trailer: Entries): Promise<void>;
 }
 
+/** 7.5.4, a line at a time: pdf-lib would hold the thread for a whole table. */
+function* tableOf(placed: [PDFRef, number][]) {
+  const padded = (value: number, digits: number) => `${value}`.padStart(digits, "0");
+  yield "xref\n";
+  const rows = [[PDFRef.of(0, 65535), 0] as const, ...placed];
+  for (let [start, end] = [0, 1]; start < rows.length; start = end++) {
+    const first = rows[start][0].objectNumber;
+    while (rows[end]?.[0].objectNumber === first + end - start) end++;
+    yield `${first} ${end - start}\n`;
+    for (const [ref, offset] of rows.slice(start, end)) {
+      yield `${padded(offset, 10)} ${padded(ref.generationNumber, 5)} ${offset ? "n" : "f"} \n`;
+    }
+  }
+}
+
 /** Begins a new file or, given the tail of the one at `path`, an incremental update (7.5.6). */
 export async function startWriter(files: FileStore, path: string, tail?: Tail): Promise<Writer> {
   const placed: [PDFRef, number][] = [];
   const batch: (string | Uint8Array)[] = [];
   let [position, size] = [tail?.length ?? 0, tail?.size ?? 1];
   let flushed = position;
+  const pace = createPacer();
 
   async function flush() {
     await files[flushed === 0 ? "write" : "append"](path, mergeIntoTypedArray(...batch.splice(0)));
     flushed = position;
+    await pace();
   }
 
   async function emit(...parts: (string | Uint8Array)[]) {
@@ -74,10 +91,8 @@ export async function startWriter(files: FileStore, path: string, tail?: Tail): 
   const inOrder = () => placed.sort(([a], [b]) => a.objectNumber - b.objectNumber);
 
   async function endWithTable(trailer: Entries) {
-    const table = PDFCrossRefSection.create();
-    for (const [ref, offset] of inOrder()) table.addEntry(ref, offset);
-    const dict = PDFTrailerDict.of(make.obj({ ...trailer, Size: size }));
-    await emit(bytesOf(table), bytesOf(dict), "\n");
+    for (const line of tableOf(inOrder())) await emit(line);
+    await emit(bytesOf(PDFTrailerDict.of(make.obj({ ...trailer, Size: size }))), "\n");
   }
 
   async function endWithStream(trailer: Entries) {

@@ -21,10 +21,12 @@ export function wordBox(word, file = PAPERS) {
 export function viewerOf(page) {
   const sheet = (number = 1) => page.getByRole("img", { name: new RegExp(`^Page ${number}\\.`) });
 
-  async function onScreen({ x, y }) {
+  async function allOnScreen(points) {
     const box = await sheet().boundingBox();
-    return { x: box.x + (x * box.width) / A4.width, y: box.y + (y * box.width) / A4.width };
+    const scale = box.width / A4.width;
+    return points.map(({ x, y }) => ({ x: box.x + x * scale, y: box.y + y * scale }));
   }
+  const onScreen = async (point) => (await allOnScreen([point]))[0];
 
   return {
     sheet,
@@ -39,11 +41,14 @@ export function viewerOf(page) {
       const { x, y } = await onScreen(point);
       await page.touchscreen.tap(x, y);
     },
-    drag: async (...points) => slideFingers(page, await Promise.all(points.map(onScreen))),
+    drag: async (...points) => slideFingers(page, await allOnScreen(points)),
 
     /** The share of a box's pixels on screen whose [r, g, b] passes the test. */
     async share(passes, { x, y, w, h }) {
-      const [from, to] = [await onScreen({ x, y }), await onScreen({ x: x + w, y: y + h })];
+      const [from, to] = await allOnScreen([
+        { x, y },
+        { x: x + w, y: y + h },
+      ]);
       const picture = await loadImage(await page.screenshot({ scale: "css" }));
       const drawing = createCanvas(picture.width, picture.height).getContext("2d");
       drawing.drawImage(picture, 0, 0);

@@ -64,9 +64,9 @@ describe("an import", () => {
   let bytes;
   beforeAll(async () => {
     const pdf = await PDFDocument.create();
-    pdf.addPage([200, 283]).drawText("Covering letter", { x: 20, y: 200, size: 12 });
-    const heavy = pdf.addPage([200, 283]);
-    heavy.drawImage(await pdf.embedJpg(Uint8Array.from(letter)), { width: 200, height: 283 });
+    pdf.addPage([100, 141]).drawText("Covering letter", { x: 10, y: 100, size: 12 });
+    const heavy = pdf.addPage([100, 141]);
+    heavy.drawImage(await pdf.embedJpg(Uint8Array.from(letter)), { width: 100, height: 141 });
     heavy.drawText("Enclosure", { x: 20, y: 10, size: 12 });
     bytes = Buffer.from(await pdf.save());
   });
@@ -81,7 +81,7 @@ describe("an import", () => {
       .toString()
       .match(/^ +\d+/gm);
     expect(new Set(pictured.map(Number))).toEqual(new Set([2]));
-    expect(pdfPixels(file, 2)).toMatchObject({ width: 200, height: 283 });
+    expect(pdfPixels(file, 2)).toMatchObject({ width: 100, height: 141 });
   });
 
   test("that fits only without our OCR goes untouched", async () => {
@@ -99,8 +99,12 @@ test("pages go as JPEGs, each under the limit and with its marks", async () => {
   );
   expect(Object.keys(zip)).toEqual(["Scan - 1.jpg", "Scan - 2.jpg"]);
   expect(Math.max(...Object.values(zip).map((jpeg) => jpeg.length))).toBeLessThanOrEqual(90_000);
+  const pictures = await Promise.all(
+    Object.values(zip).map((jpeg) => loadImage(Buffer.from(jpeg))),
+  );
+  expect(Math.min(...pictures.map(({ height }) => height))).toBeGreaterThanOrEqual(1000);
   const pen = createCanvas(595, 842).getContext("2d");
-  pen.drawImage(await loadImage(Buffer.from(zip["Scan - 1.jpg"])), 0, 0, 595, 842);
+  pen.drawImage(pictures[0], 0, 0, 595, 842);
   const [red, green] = pen.getImageData(50, 37, 1, 1).data;
   expect(red - green).toBeGreaterThan(60);
 });

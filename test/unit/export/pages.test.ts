@@ -126,12 +126,12 @@ describe("two pages that share one drawing", () => {
 
 test("a page that cannot be taken apart goes as a picture, with its text", async () => {
   const objects = {
-    ...pagesOf([{}, {}]),
+    ...pagesOf([{ entries: "/MediaBox [90 190 150 220]" }, {}]),
     11: stream(`${Buffer.from(words("Odd")).toString("hex")}>`, "/Filter /AHx"),
   };
   const file = await share(ctx, await importBytes(ctx, rawPdf({ objects })), { pages: [0] });
   expect(pdfText(file).map((text) => text.trim())).toEqual(["Odd"]);
-  expect(pdfPixels(file).share(inked, { x: 100, y: 190, w: 25, h: 10 })).toBeGreaterThan(0.2);
+  expect(pdfPixels(file).share(inked, { x: 10, y: 10, w: 25, h: 10 })).toBeGreaterThan(0.2);
 });
 
 test("the footer can be left off a scan that was merged into another PDF", async () => {
