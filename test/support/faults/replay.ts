@@ -1,4 +1,7 @@
-// The real engine, asked each question once: hundreds of runs then hear the same answers.
+// The real engine and image tools, asked each question once: hundreds of runs then hear the same
+// answers.
+import { createHash } from "node:crypto";
+
 import { createEngine } from "@/engine/client";
 
 const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
@@ -36,5 +39,22 @@ export function createReplay({ engine: host, files }) {
     const key = blank(text) + (request.input.path && (await files.size(request.input.path)));
     if (!known.has(key)) known.set(key, (await ask(request)).map(blank));
     return known.get(key).map((reply) => reply.replace(/<(\d+)>/g, (_, at) => ids[at]));
+  };
+}
+
+export function replayImages({ images, files }) {
+  const known = new Map();
+  return {
+    async redraw(from, to, how) {
+      const key =
+        JSON.stringify(how) +
+        createHash("md5")
+          .update(await files.read(from))
+          .digest("hex");
+      if (known.has(key)) await files.write(to, known.get(key).bytes);
+      else
+        known.set(key, { size: await images.redraw(from, to, how), bytes: await files.read(to) });
+      return known.get(key).size;
+    },
   };
 }

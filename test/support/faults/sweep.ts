@@ -1,5 +1,4 @@
 // Runs an operation again and again from one saved library, with a fault at each point in turn.
-import fs from "node:fs";
 import path from "node:path";
 
 import Sqlite from "better-sqlite3";
@@ -12,7 +11,8 @@ import { startApp, testDevice } from "../device";
 import { describeLibrary } from "../library";
 import { nodeSql } from "../storage";
 import { FAULTS, faultyRun } from "./device";
-import { createReplay } from "./replay";
+import { createReplay, replayImages } from "./replay";
+import { snapshotOf } from "./snapshot";
 
 /** What must be the same however an operation came about. Dates and encodings may differ. */
 async function outline(ctx) {
@@ -59,7 +59,7 @@ async function prepareTrials(prepare) {
   const base = testDevice();
   const replay = createReplay(base);
   let sqlite = new Sqlite(":memory:");
-  const device = { ...base, openDatabase: async () => nodeSql(sqlite) };
+  const device = { ...base, images: replayImages(base), openDatabase: async () => nodeSql(sqlite) };
 
   async function live(work, fault, nth) {
     const run = faultyRun(device, replay, fault, nth);
@@ -77,15 +77,13 @@ async function prepareTrials(prepare) {
   }
 
   const { result: prepared } = await live(prepare);
-  const saved = { rows: sqlite.serialize(), files: `${base.root}-saved` };
-  fs.cpSync(base.root, saved.files, { recursive: true });
+  const [rows, putFilesBack] = [sqlite.serialize(), snapshotOf(base.root)];
 
   /** Starts from the saved library, operates, starts again, and tells what is there. */
   async function trial(operate, fault, nth) {
     sqlite.close();
-    sqlite = new Sqlite(saved.rows);
-    fs.rmSync(base.root, { recursive: true });
-    fs.cpSync(saved.files, base.root, { recursive: true });
+    sqlite = new Sqlite(rows);
+    putFilesBack();
     const attempt = (ctx) => operate(ctx, prepared).then(() => "done", sayError);
     const { result: told, struck } = await live(attempt, fault, nth);
     const { result: found } = await live(async (ctx, run) => {
@@ -110,12 +108,15 @@ function expectBetween(before, found, after) {
   );
 }
 
-async function sweep(trial, fault, { run, stepwise, changesNothing = false }) {
+async function runUnharmed(trial, { run, changesNothing = false }) {
   const { found: before } = await trial(async () => {});
   const { found: after, told } = await trial(run);
   expect(told).toBe("done");
   expect(JSON.stringify(after) === JSON.stringify(before)).toBe(changesNothing);
+  return { before, after };
+}
 
+async function sweep(trial, fault, { run, stepwise }, { before, after }) {
   for (let nth = 1; ; nth++) {
     const { told, struck, found } = await trial(run, fault, nth).catch((cause) => {
       throw new Error(`After ${fault} at point ${nth}`, { cause });
@@ -138,6 +139,10 @@ export function testUnderFaults(prepare, operations) {
   beforeAll(async () => void (trial = await prepareTrials(prepare)));
   describe.each(Object.entries(operations))("%s is done or not done", (_, operation) => {
     const faults = FAULTS.filter((fault) => fault !== "a dying engine" || operation.usesEngine);
-    test.each(faults)("with %s at each point in turn", (fault) => sweep(trial, fault, operation));
+    let unharmed;
+    beforeAll(async () => void (unharmed = await runUnharmed(trial, operation)));
+    test.each(faults)("with %s at each point in turn", (fault) =>
+      sweep(trial, fault, operation, unharmed),
+    );
   });
 }

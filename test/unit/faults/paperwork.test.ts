@@ -29,6 +29,7 @@ async function prepare(ctx) {
 testUnderFaults(prepare, {
   "saving a bill and an ID card as a pile": {
     stepwise: true,
+    usesEngine: true,
     run: (ctx) => saveDraft(ctx, saveChoices({ name: "Pile", separate: true, ocr: false })),
   },
   rearranging: {
