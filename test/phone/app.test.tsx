@@ -63,10 +63,16 @@ test("a scan is saved, read and shared, and the camera is let go", async () => {
 
   await tap("Save");
   fireEvent.changeText(await until(() => screen.getByLabelText("Name")), NAME);
+  await tap(/^Date and time/);
+  await tap("Done");
   await tap("Save");
   await tap("OCR");
   await until(() => screen.getByText(/क्षेत्र किंमत/));
   await goBack();
+
+  await tap("Search");
+  fireEvent.changeText(await until(() => screen.getByLabelText("Search this document")), "किंमत");
+  await see("Next match");
 
   await tap("Share");
   await see("Close");
