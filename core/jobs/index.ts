@@ -1,4 +1,4 @@
 export { Cancelled, Refusal, throwIfCancelled } from "./errors";
 export { explain } from "./explain";
 export { createPacer } from "./pace";
-export { createTurns, type Priority, type Turn } from "./turns";
+export { createTurns, type Turn } from "./turns";

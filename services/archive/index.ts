@@ -1,3 +1,3 @@
-export { type Entry, listZip } from "./directory";
+export { listZip } from "./directory";
 export { extractEntry } from "./extract";
 export { type NewEntry, writeZip } from "./write";
