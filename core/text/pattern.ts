@@ -7,7 +7,7 @@ export interface Term {
   alike: string[];
 }
 
-export const DEVANAGARI_LETTER = "[\\u0900-\\u0963\\u0971-\\u097f]";
+const DEVANAGARI_LETTER = "[\\u0900-\\u0963\\u0971-\\u097f]";
 
 const escape = (text: string) => text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
 

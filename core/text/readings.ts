@@ -25,15 +25,22 @@ export function searchedReadings(record: PageTextRecord): Line[][] {
   return readings.filter((lines) => lines.length > 0);
 }
 
-/** Where OCR reads a stretch of Devanagari and the layer holds none, as in an old Hindi font. */
+function devanagariStretches(lines: Line[]): Word[][] {
+  return lines
+    .flatMap(({ words }) =>
+      splitWhere(words, (a, b) => hasDevanagari(a.text) !== hasDevanagari(b.text)),
+    )
+    .filter(([first]) => hasDevanagari(first.text));
+}
+
+/** Where OCR reads several Devanagari words and the layer holds none, as in an old Hindi font. */
 function misspelledPlaces(layer: Line[], recognised: Line[]): Rect[] {
-  const isDevanagari = ({ text }: Word) => hasDevanagari(text);
-  const held = wordsOf(layer).filter(isDevanagari);
-  return recognised
-    .flatMap(({ words }) => splitWhere(words, (a, b) => isDevanagari(a) !== isDevanagari(b)))
-    .filter((words) => words.length > 1 && isDevanagari(words[0]) && readsAsWords({ words }))
-    .map(boxOf)
-    .filter((place) => !held.some(({ box }) => atSamePlace(box, place)));
+  const held = devanagariStretches(layer).map(boxOf);
+  return devanagariStretches(recognised).flatMap((words) => {
+    const place = boxOf(words);
+    if (words.length < 2 || held.some((box) => atSamePlace(box, place))) return [];
+    return readsAsWords({ words }) ? place : [];
+  });
 }
 
 /** A sound layer, and whatever OCR found beside it, as in a picture; else OCR alone. */

@@ -1,14 +1,7 @@
 export { movePageText } from "@/core/text/readings";
 
 export { headingOf } from "./heading";
-export {
-  correctionProblem,
-  correctPage,
-  plainDocument,
-  type PlainPage,
-  plainPage,
-  writeTextFile,
-} from "./plain";
+export { correctionProblem, correctPage, plainDocument, plainPage, writeTextFile } from "./plain";
 export {
   countUnread,
   hiddenLines,

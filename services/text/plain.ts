@@ -13,7 +13,7 @@ import { getPages } from "../library";
 import { readPageText, writePageText } from "./records";
 import { pages } from "../library/tables";
 
-export interface PlainPage {
+interface PlainPage {
   source: "layer" | "ocr" | "correction";
   text: string;
 }

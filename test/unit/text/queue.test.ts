@@ -16,14 +16,16 @@ import { correctPage, plainPage } from "@/services/text";
 import { recognised, startApp } from "@/test/support/device";
 
 let ctx;
-/** The recogniser's calls, which wait until the test answers them. */
+/** The recogniser's calls for whole pages, which wait until the test answers them. */
 let calls;
 
 beforeAll(async () => void (ctx = await startApp()));
 beforeEach(() => {
   calls = [];
-  ctx.device.recogniser.read = async (_, script) =>
-    script === "latin" ? [] : new Promise((resolve, reject) => calls.push({ resolve, reject }));
+  ctx.device.recogniser.read = async (path, script) =>
+    script === "latin" || !path.endsWith("shown.jpg")
+      ? []
+      : new Promise((resolve, reject) => calls.push({ resolve, reject }));
 });
 
 const tick = () => new Promise((resume) => setTimeout(resume, 10));
@@ -73,6 +75,17 @@ test("pages that need OCR get it, from the one on screen on, with the screen awa
   expect(await outcome(id)).toEqual(["done", "", "Tax invoice", "तीन", "दोन"]);
   await tick();
   expect(awake).toBe(0);
+});
+
+test("a new import's own text does not wait for the rest of a run", async () => {
+  const id = await importPages("", "");
+  const inHand = await nextCall();
+  await continueReading(ctx, id);
+  const typed = await importPages("Tax invoice");
+  inHand.resolve([]);
+  expect(await outcome(typed)).toEqual(["none", "Tax invoice"]);
+  await answer("दोन");
+  await whenRead(ctx, id);
 });
 
 test("a cancelled run keeps its pages, and goes on only when asked", async () => {
