@@ -3,12 +3,14 @@ import { useTranslation } from "react-i18next";
 
 import { attempt, inform, withProgress } from "@/components/overlay";
 import { useApp } from "@/hooks/useApp";
+import { useOneAtATime } from "@/hooks/useOneAtATime";
 import { backUp, restore } from "@/services/backup";
 
 export function useBackup() {
   const ctx = useApp();
   const { t } = useTranslation();
   const { pickers } = ctx.device;
+  const alone = useOneAtATime();
 
   async function startBackup() {
     const folder = await attempt(pickers.folder);
@@ -35,5 +37,5 @@ export function useBackup() {
     await inform(t("backup.restored"), lines.join(" "));
   }
 
-  return { startBackup, startRestore };
+  return { startBackup: () => alone(startBackup), startRestore: () => alone(startRestore) };
 }

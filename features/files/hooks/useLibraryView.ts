@@ -59,7 +59,7 @@ export function useLibraryView(): LibraryView {
   const { listing, showMore } = useListing();
   const search = useStored({
     key: ["librarySearch", query],
-    tables: ["documents", ...SEARCH_TABLES],
+    tables: SEARCH_TABLES,
     keepPrevious: true,
     read: async (ctx, signal) =>
       searching ? { id: query, ...(await searchLibrary(ctx, query, { signal })) } : null,

@@ -5,6 +5,7 @@ import { attempt } from "@/components/overlay";
 import { Row, SwitchRow } from "@/components/Row";
 import { useApp } from "@/hooks/useApp";
 import { useFormat } from "@/hooks/useFormat";
+import { useOneAtATime } from "@/hooks/useOneAtATime";
 import { useSetting } from "@/hooks/useSetting";
 import { useStorageUsed } from "@/hooks/useStorageUsed";
 import { switchLock } from "@/services/lock";
@@ -16,6 +17,7 @@ export function DocumentsGroup() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
+  const alone = useOneAtATime();
   const used = useStorageUsed();
   const appLock = useSetting("appLock");
   const lastBackupAt = useSetting("lastBackupAt");
@@ -25,7 +27,7 @@ export function DocumentsGroup() {
         label={t("settings.appLock")}
         hint={t("settings.appLockHint")}
         on={appLock}
-        onChange={(on) => attempt(() => switchLock(ctx, on))}
+        onChange={(on) => alone(() => attempt(() => switchLock(ctx, on)))}
       />
       <Row
         label={t("backup.title")}

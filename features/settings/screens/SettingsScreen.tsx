@@ -9,6 +9,7 @@ import { Row } from "@/components/Row";
 import { Screen } from "@/components/Screen";
 import { ScrollColumn } from "@/components/ScrollColumn";
 import { useApp } from "@/hooks/useApp";
+import { useOneAtATime } from "@/hooks/useOneAtATime";
 import { useStorageUsed } from "@/hooks/useStorageUsed";
 import { deleteAllDocuments } from "@/services/library";
 
@@ -20,6 +21,7 @@ export function SettingsScreen() {
   const ctx = useApp();
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const alone = useOneAtATime();
   const used = useStorageUsed();
 
   async function deleteAll() {
@@ -55,7 +57,7 @@ export function SettingsScreen() {
             icon="trash-can-outline"
             label={t("settings.deleteAll")}
             disabled={!used?.count}
-            onPress={() => attempt(deleteAll)}
+            onPress={() => alone(() => attempt(deleteAll))}
           />
         </Card>
       </ScrollColumn>
