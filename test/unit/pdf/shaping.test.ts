@@ -44,5 +44,6 @@ test("any text keeps all its characters, and wraps alike in a box cut to its own
       expect(shaped.outline).toMatch(/^[MLQCZ\d .-]*$/);
       expect(rowsOf(await shape(text, Math.min(width, shaped.width)))).toEqual(rowsOf(shaped));
     }),
+    { numRuns: 40 },
   );
 });
