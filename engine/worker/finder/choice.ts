@@ -2,6 +2,7 @@
 import type { Candidate } from "./candidates";
 import { spanInside, turnBetween } from "./line";
 import { type Plane, planeOf, valueAt } from "./plane";
+import { judgePrint } from "./printed";
 import { CELL, type Scene } from "./scene";
 
 /** In the same log odds as the sides' scores. */
@@ -10,6 +11,8 @@ const WEIGHT = {
   sheet: 9,
   /** The root of the share of the writing that is cut off. */
   lostInk: -9,
+  /** The share that is cut off of all that is on the sheet. */
+  lostMarks: -10,
   /** Opposite sides are nearly parallel in most photos. */
   taper: -2.5,
   /**
@@ -31,29 +34,36 @@ function runningTotals({ data }: Plane): Float64Array {
   return totals;
 }
 
-export function chooseCandidate({ subject, sheet }: Scene, candidates: Candidate[]): Candidate {
+export function chooseCandidate(
+  { subject, sheet, marks }: Scene,
+  candidates: Candidate[],
+): Candidate {
   const inkTotals = runningTotals(subject);
   const allInk = inkTotals[subject.data.length];
+  const markTotals = runningTotals(marks);
+  const allMarks = markTotals[marks.data.length];
   const sheetTotals = runningTotals(
     planeOf(subject, (_, x, y) => valueAt(sheet, (x + 0.5) * CELL, (y + 0.5) * CELL)),
   );
 
   function judge({ tracks, score }: Candidate) {
     const sides = tracks.map(({ line }) => ({ ...line, x: line.x / CELL, y: line.y / CELL }));
-    let [area, onSheet, ink] = [1, 0, 0];
+    let [area, onSheet, ink, marked] = [1, 0, 0, 0];
     for (let y = 0, row = 0; y < subject.height; y++, row += subject.width) {
       const { from, to } = spanInside(sides, y, subject.width);
       area += to - from;
       onSheet += sheetTotals[row + to] - sheetTotals[row + from];
       ink += inkTotals[row + to] - inkTotals[row + from];
+      marked += markTotals[row + to] - markTotals[row + from];
     }
     const taper = (at: number) => Math.abs(turnBetween(sides[at], sides[at + 2]));
     const inside =
       WEIGHT.sheet * (onSheet / area) +
       WEIGHT.lostInk * Math.sqrt(Math.max(0, allInk - ink) / (allInk + SPARE_CELLS)) +
+      (WEIGHT.lostMarks * (allMarks - marked)) / (allMarks + SPARE_CELLS) +
       WEIGHT.taper * (taper(0) + taper(1)) +
       WEIGHT.frames[tracks.filter((track) => track.isFrame).length];
-    return { tracks, area, score: score + inside };
+    return { tracks, area, score: score + inside + judgePrint(tracks) };
   }
 
   const [best, ...rivals] = candidates.map(judge).sort((a, b) => b.score - a.score);

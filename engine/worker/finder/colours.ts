@@ -1,30 +1,21 @@
-// A small copy of the photo in colour. Each pixel is one integer, with ten bits each for red, green
-// and blue, so that a filter treats all three in the time of one.
+// A small copy of the photo in colour.
 import type { Size } from "@/types/geometry";
 
+import type { Planes } from "../planes";
 import { emptyPlane, type Plane } from "./plane";
 
-interface Colours extends Size {
-  data: Int32Array;
-}
-
-/** A level takes nine bits of its ten. The tenth catches the borrow when levels are compared. */
-const FULL = 511;
-const TENTH_BITS = (1 << 9) | (1 << 19) | (1 << 29);
-const WHITE = FULL | (FULL << 10) | (FULL << 20);
-
 /** Added before the logarithm, so that the noise in a black table does not pass for a pattern. */
-const BLACK = 48;
-const LOGS = Float32Array.from({ length: FULL + 1 }, (_, level) => Math.log(BLACK + level));
+const BLACK = 24;
+const LOGS = Float32Array.from({ length: 256 }, (_, level) => Math.log(BLACK + level));
 
 /** Averages squares of `factor` pixels. */
-export function shrinkColours(pixels: ImageData, factor: number): Colours {
+export function shrinkColours(pixels: ImageData, factor: number): Planes {
   const rgba = new Int32Array(pixels.data.buffer);
   const [width, height] = [Math.floor(pixels.width / factor), Math.floor(pixels.height / factor)];
-  const data = new Int32Array(width * height);
-  const toLevel = 2 / factor ** 2;
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
+  const [reds, greens, blues] = [0, 1, 2].map(() => new Uint8Array(width * height));
+  const share = 1 / factor ** 2;
+  for (let y = 0, to = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, to++) {
       let redAndBlue = 0;
       let green = 0;
       for (let row = y * factor; row < (y + 1) * factor; row++) {
@@ -34,51 +25,17 @@ export function shrinkColours(pixels: ImageData, factor: number): Colours {
           green += (rgba[at] >> 8) & 0xff;
         }
       }
-      const red = redAndBlue & 0xffff;
-      const blue = redAndBlue >> 16;
-      data[y * width + x] = (red * toLevel) | ((green * toLevel) << 10) | ((blue * toLevel) << 20);
+      reds[to] = (redAndBlue & 0xffff) * share;
+      greens[to] = green * share;
+      blues[to] = (redAndBlue >> 16) * share;
     }
   }
-  return { width, height, data };
+  return { width, height, channels: [reds, greens, blues] };
 }
 
-export function negativeOf({ width, height, data }: Colours): Colours {
-  const negative = new Int32Array(data.length);
-  for (let at = 0; at < data.length; at++) negative[at] = WHITE - data[at];
-  return { width, height, data: negative };
-}
-
-/** The higher red, the higher green and the higher blue. */
-function lighter(a: number, b: number): number {
-  const unborrowed = ((a | TENTH_BITS) - b) & TENTH_BITS;
-  const fromA = unborrowed - (unborrowed >> 9);
-  return (a & fromA) | (b & ~fromA);
-}
-
-/** The lightest of seven pixels in a row. Rows come out as columns, so twice covers a square. */
-function lightenRows({ width, height, data }: Colours): Colours {
-  const turned = new Int32Array(data.length);
-  const row = new Int32Array(width + 6);
-  for (let y = 0; y < height; y++) {
-    row.fill(0).set(data.subarray(y * width, (y + 1) * width), 3);
-    for (let x = 0; x < width + 5; x++) row[x] = lighter(row[x], row[x + 1]);
-    for (let x = 0; x < width + 3; x++) row[x] = lighter(row[x], row[x + 2]);
-    for (let x = 0; x < width; x++) turned[x * height + y] = lighter(row[x], row[x + 3]);
-  }
-  return { width: height, height: width, data: turned };
-}
-
-/** A closing: paints over whatever is dark and under seven pixels wide, and moves no other edge. */
-export function wipeStrokes(colours: Colours): Colours {
-  const lighten = (picture: Colours) => lightenRows(lightenRows(picture));
-  return negativeOf(lighten(negativeOf(lighten(colours))));
-}
-
-/** Red, green or blue as logarithms, so that an edge is the same step in shadow as in full light. */
-export function logsOf(colours: Colours, channel: number): Plane {
-  const logs = emptyPlane(colours);
-  const { data } = colours;
-  for (let at = 0; at < data.length; at++)
-    logs.data[at] = LOGS[(data[at] >> (10 * channel)) & FULL];
+/** As logarithms, an edge is the same step in shadow as in full light. */
+export function logsOf(levels: Uint8Array, size: Size): Plane {
+  const logs = emptyPlane(size);
+  for (let at = 0; at < levels.length; at++) logs.data[at] = LOGS[levels[at]];
   return logs;
 }

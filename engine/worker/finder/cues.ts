@@ -19,6 +19,12 @@ const FAR = 15;
 const BEYOND = 64;
 /** A difference of a tenth, in light or in tint, counts a half. */
 const PLAIN_CONTRAST = 0.1;
+/** A heading's band takes up to a quarter of the page. */
+const TALLEST_BAND = 110;
+/** Print takes more of the light than the shadow under a sheet's edge does. */
+const STRIPE = { depth: 0.3, widest: 28 };
+/** One paper differs by less than this over a stripe's width. */
+const SAME_PAPER = { light: 0.1, tint: 0.04 };
 
 function saturate(contrast: number): number {
   return contrast > 0 ? contrast / (contrast + PLAIN_CONTRAST) : 0;
@@ -78,15 +84,36 @@ export function marginInkAt({ writing }: Scene, here: Line): number {
   return beside(writing, here, NEAR, CELL);
 }
 
+function cellsOutside(scene: Scene, cells: Plane, here: Line, reach: number): number {
+  let count = 0;
+  for (let out = NEAR + CELL / 2; out < reach && isSeen(scene, here, -out); out += CELL) {
+    count += beside(cells, here, -out, CELL);
+  }
+  return count;
+}
+
 /** There is writing outside. */
 export function outerInkAt(scene: Scene, here: Line): number {
-  let ink = 0;
-  for (
-    let across = NEAR + CELL / 2;
-    across < BEYOND && isSeen(scene, here, -across);
-    across += CELL
-  ) {
-    ink += beside(scene.writing, here, -across, CELL);
-  }
-  return (ink * CELL) / (BEYOND - NEAR);
+  return (cellsOutside(scene, scene.writing, here, BEYOND) * CELL) / (BEYOND - NEAR);
 }
+
+/** There are pale letters on a darker ground outside. This cue alone counts cells. */
+export function paleInkAt(scene: Scene, here: Line): number {
+  const darker = lighterAt(scene, here);
+  return darker && darker * cellsOutside(scene, scene.reversed, here, TALLEST_BAND);
+}
+
+/** A dark stripe lies along the line, and the paper that is `near` it comes back on its far side. */
+function stripeAt({ ground, light }: Scene, here: Line, near: number): number {
+  const darkest = Math.min(beside(light, here, -2), beside(light, here, 0), beside(light, here, 2));
+  if (beside(ground[0], here, near) - darkest < STRIPE.depth) return 0;
+  for (let far = -2 * near; Math.abs(far) <= STRIPE.widest; far -= near) {
+    const gap = (channel: Plane) => beside(channel, here, near) - beside(channel, here, far);
+    if (Math.abs(gap(ground[0])) > SAME_PAPER.light) continue;
+    if (Math.hypot(gap(ground[1]), gap(ground[2])) < SAME_PAPER.tint) return 1;
+  }
+  return 0;
+}
+
+export const outerStripeAt = (scene: Scene, here: Line) => stripeAt(scene, here, NEAR);
+export const innerStripeAt = (scene: Scene, here: Line) => stripeAt(scene, here, -NEAR);

@@ -1,10 +1,11 @@
 // What the finder sees in a photo, before it looks for any shape.
 import type { Size } from "@/types/geometry";
 
-import { logsOf, negativeOf, shrinkColours, wipeStrokes } from "./colours";
+import { close, invert } from "../planes";
+import { logsOf, shrinkColours } from "./colours";
 import { type Edges, findEdges, findValleys } from "./edges";
 import { emptyPlane, type Plane, soften, valueAt } from "./plane";
-import { findSheet } from "./sheet";
+import { findMarks, findSheet } from "./sheet";
 import { WRITING_CELL } from "./strokes";
 import { favourMiddle, type Writing } from "./writing";
 
@@ -25,12 +26,17 @@ export interface Scene extends Size {
   /** By cells: all writing, and the same weighted towards the photo's middle. */
   writing: Plane;
   subject: Plane;
+  /** By cells: pale writing, and whatever is on the sheet, be it too large or too small to read. */
+  reversed: Plane;
+  marks: Plane;
 }
 
 /** Shapes are looked for at a third of the size that shows writing: about 400 by 300 pixels. */
 export const SHRINK = 3;
 export const CELL = WRITING_CELL / SHRINK;
 
+/** Half the width of the boldest stroke, in pixels. */
+const STROKE = 3;
 /** Paper differs from a white desk more in tint than in light, yet only by a few hundredths. */
 const TINT_GAIN = 1.5;
 /** Half of each one's width in pixels, and the depth that is plain to see. */
@@ -62,14 +68,18 @@ function findCreases(light: Plane, writing: Plane): Edges {
 }
 
 /** A dark page with light letters is seen as its negative, so that paper is always light. */
-export function surveyScene(pixels: ImageData, { cells: writing, negative }: Writing): Scene {
+export function surveyScene(
+  pixels: ImageData,
+  { cells: writing, reversed, negative }: Writing,
+): Scene {
   const small = shrinkColours(pixels, SHRINK);
-  const colours = negative ? negativeOf(small) : small;
-  const wiped = wipeStrokes(colours);
-  const ground = lightAndTints([0, 1, 2].map((channel) => soften(logsOf(wiped, channel))));
-  const light = soften(logsOf(colours, 1));
+  const colours = negative ? small.channels.map(invert) : small.channels;
+  const wiped = colours.map((levels) => soften(logsOf(close(levels, small, STROKE), small)));
+  const ground = lightAndTints(wiped);
+  const light = soften(logsOf(colours[1], small));
   const haze = soften(soften(light, 3), 6);
   const subject = favourMiddle(writing);
+  const sheet = findSheet(ground, subject, CELL);
   return {
     width: light.width,
     height: light.height,
@@ -79,8 +89,10 @@ export function surveyScene(pixels: ImageData, { cells: writing, negative }: Wri
     steps: findEdges(ground),
     creases: findCreases(light, writing),
     bands: findValleys(haze, BAND),
-    sheet: findSheet(ground, subject, CELL),
+    sheet,
     writing,
     subject,
+    reversed,
+    marks: favourMiddle(findMarks(sheet, wiped[1], light, CELL)),
   };
 }

@@ -1,5 +1,7 @@
 // Finds the sheet as a region: whatever the writing can reach without crossing an edge.
-import { emptyPlane, type Plane, soften } from "./plane";
+import { clamp } from "@/core/geometry/rects";
+
+import { emptyPlane, type Plane, planeOf, soften, valueAt } from "./plane";
 
 /** Shading changes less than this from pixel to pixel, and so costs nothing to cross. */
 const SHADING = 0.008;
@@ -9,6 +11,8 @@ const LIGHT_WEIGHT = 0.5;
 const BARRIER = 0.08;
 /** The flood starts wherever writing is at least this dense, against the densest. */
 const SEED_DENSITY = 0.4;
+/** How much darker than its paper a cell is with grain alone, and when it is full of print. */
+const SHADE = { grain: 0.03, print: 0.1 };
 
 /** What it costs to step into each pixel from the one that comes `back` places before it. */
 function stepCosts([{ data: light }, { data: red }, { data: blue }]: Plane[], back: number) {
@@ -58,4 +62,18 @@ export function findSheet(channels: Plane[], subject: Plane, cell: number): Plan
   flood(sheet, across, down);
   for (let at = 0; at < data.length; at++) data[at] = BARRIER / (BARRIER + data[at]);
   return sheet;
+}
+
+/** How surely each cell is on the sheet and darker than the bare `paper` there, from 0 to 1. */
+export function findMarks(sheet: Plane, paper: Plane, light: Plane, cell: number): Plane {
+  const cells = { width: Math.floor(sheet.width / cell), height: Math.floor(sheet.height / cell) };
+  return planeOf(cells, (_, column, row) => {
+    let shade = 0;
+    for (let y = row * cell; y < (row + 1) * cell; y++) {
+      const start = y * sheet.width + column * cell;
+      for (let at = start; at < start + cell; at++) shade += paper.data[at] - light.data[at];
+    }
+    const marked = clamp((shade / cell ** 2 - SHADE.grain) / (SHADE.print - SHADE.grain), 0, 1);
+    return marked * valueAt(sheet, (column + 0.5) * cell, (row + 0.5) * cell) ** 2;
+  });
 }

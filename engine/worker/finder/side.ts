@@ -7,6 +7,8 @@ import { lengthWith, type Track } from "./track";
  */
 const WEIGHT = {
   edge: 1.2,
+  /** For what an edge lacks of half the side: most sides that cut a page are that faint. */
+  faint: -1.5,
   /** A page's edge runs right up to both corners… */
   corners: 0.8,
   /** …and stops there, while a table's edge or a shadow runs on. */
@@ -33,7 +35,7 @@ const CORNER = { length: 20, gap: 4 };
 /** A binding runs through every part of a side, but bold print stops at the margins. */
 const BINDING_PARTS = 7;
 
-function bindingShare({ binding }: Track, from: number, to: number): number {
+export function bindingShare({ binding }: Track, from: number, to: number): number {
   const part = (to - from) / BINDING_PARTS;
   let least = part;
   for (let at = 0; at < BINDING_PARTS && least > 0; at++) {
@@ -45,6 +47,11 @@ function bindingShare({ binding }: Track, from: number, to: number): number {
 function edgeFrom({ edge }: Track, start: number): number {
   return lengthWith(edge, start, start + CORNER.length) / CORNER.length;
 }
+
+/** How much of an edge the track has just short of a side's start, and just past its end. */
+export const runsOnBefore = (track: Track, from: number) =>
+  edgeFrom(track, from - CORNER.gap - CORNER.length);
+export const runsOnAfter = (track: Track, to: number) => edgeFrom(track, to + CORNER.gap);
 
 /** `from` and `to` are the corners, as distances along the track. */
 export function judgeSide(track: Track, from: number, to: number): number {
@@ -58,14 +65,14 @@ export function judgeSide(track: Track, from: number, to: number): number {
   const edge = Math.max(binding, share(track.edge));
   if (edge < LEAST_EDGE) return -Infinity;
   const corners = (edgeFrom(track, from) + edgeFrom(track, to - CORNER.length)) / 2;
-  const before = edgeFrom(track, from - CORNER.gap - CORNER.length);
   const outerInk = Math.sqrt(share(track.outerInk)) * (1 - binding);
 
   // By the square roots, the first trace of a contrast or of ink counts the most.
   return (
     WEIGHT.edge * edge +
+    WEIGHT.faint * Math.max(0, 0.5 - edge) +
     WEIGHT.corners * Math.max(binding, corners) +
-    WEIGHT.overrun * Math.max(before, edgeFrom(track, to + CORNER.gap)) +
+    WEIGHT.overrun * Math.max(runsOnBefore(track, from), runsOnAfter(track, to)) +
     WEIGHT.lighter * Math.max(binding, Math.sqrt(share(track.lighter))) +
     WEIGHT.binding * binding +
     WEIGHT.tinted * Math.sqrt(share(track.tinted)) +

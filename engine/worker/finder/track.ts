@@ -5,10 +5,13 @@ import { bindingCue } from "./binding";
 import {
   darkerAt,
   edgeAt,
+  innerStripeAt,
   isSeen,
   lighterAt,
   marginInkAt,
   outerInkAt,
+  outerStripeAt,
+  paleInkAt,
   sheetAt,
   tintedAt,
 } from "./cues";
@@ -56,6 +59,9 @@ export function trackOf(scene: Scene, along: Line, isFrame: boolean) {
     sheet: runningTotals(sheetAt),
     marginInk: runningTotals(marginInkAt),
     outerInk: runningTotals(outerInkAt),
+    paleInk: runningTotals(paleInkAt),
+    outerStripe: runningTotals(outerStripeAt),
+    innerStripe: runningTotals(innerStripeAt),
   };
 }
 

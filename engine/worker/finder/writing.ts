@@ -8,6 +8,8 @@ import { DARK_INK, FAINTEST_INK, type Ink, PALE_INK, strokeShare, WRITING_CELL }
 export interface Writing {
   /** How surely each cell is written on, from 0 to 1. */
   cells: Plane;
+  /** The part of it that is the other way round from the rest, as a title on a band is. */
+  reversed: Plane;
   /** Most of it is light letters on a dark ground. */
   negative: boolean;
 }
@@ -98,5 +100,10 @@ export function findWriting(light: Plane): Writing {
   const [dark, pale] = [findInk(light, extremes, DARK_INK), findInk(light, extremes, PALE_INK)];
   const [darkInk, paleInk] = [dark, pale].map((cells) => totalOf(favourMiddle(cells)));
   const negative = paleInk > NEGATIVE.times * darkInk + NEGATIVE.more;
-  return { cells: planeOf(dark, (at) => Math.max(dark.data[at], pale.data[at])), negative };
+  const [usual, other] = negative ? [pale.data, dark.data] : [dark.data, pale.data];
+  return {
+    cells: planeOf(dark, (at) => Math.max(usual[at], other[at])),
+    reversed: planeOf(dark, (at) => Math.max(0, other[at] - usual[at])),
+    negative,
+  };
 }

@@ -1,7 +1,7 @@
 // Fills the gaps in a plane smoothly from what is known around them (pull-push interpolation).
 import type { Size } from "@/types/geometry";
 
-import { inCells, type Plane } from "./planes";
+import { inCells, type Plane } from "../planes";
 
 /** Changes `values` wherever `known` is 0. With nothing known, they all become `fallback`. */
 export function fillGaps(values: Float32Array, known: Plane, size: Size, fallback: number): void {

@@ -1,7 +1,7 @@
 // The connected parts of a grid.
 import type { Size } from "@/types/geometry";
 
-import type { Plane } from "./planes";
+import type { Plane } from "../planes";
 
 /** Each region is the indexes of cells that are set and touch by a side. */
 export function regionsOf(cells: Plane, { width }: Size): number[][] {

@@ -6,6 +6,7 @@ import { CARD_FRONT, LETTER } from "@/dev/samples/texts";
 import { ask, box, filtered, invoice, onTable, picture, worstMiss } from "./photos";
 
 const UNIT = wholeQuad({ width: 1, height: 1 });
+const CLOSE = { scale: 1.1, tilt: 1 };
 
 const card = () => flatSheet(CARD_FRONT, 700);
 const negative = (page) => filtered(page, "invert(0.9)");
@@ -18,7 +19,17 @@ function printedTable(pen) {
 function printedFrame(pen) {
   pen.lineWidth = 24;
   pen.strokeStyle = "#7A1F2B";
-  pen.strokeRect(50, 60, 740, 1068);
+  pen.strokeRect(56, 96, 728, 996);
+}
+
+function banded() {
+  const page = invoice();
+  const pen = page.getContext("2d");
+  box("#16202C", 0, 0, 840, 260)(pen);
+  pen.font = "56px Body";
+  pen.fillStyle = "white";
+  pen.fillText("Statement of marks", 110, 150);
+  return page;
 }
 
 function checkedCloth(pen) {
@@ -47,6 +58,7 @@ test.each([
   ["a page with a corner off the photo", invoice, { tilt: 12, at: [360, 600] }],
   ["a page with a printed table", () => invoice({ under: printedTable }), {}],
   ["a page with a printed frame", () => invoice({ under: printedFrame }), {}],
+  ["a page with a dark band up to its edge", banded, {}],
   ["a folded letter", () => invoice({ under: box("#E4E4E4", 0, 594, 840, 594) }), {}],
   ["a blank sheet", () => picture(840, 1188, "white"), { table: "#222", tilt: -7 }],
   ["a card", card, {}],
@@ -102,6 +114,8 @@ test.each([
     "a close photo of a tinted box",
     () => onTable(invoice({ under: box("#8FC9A0", 90, 360, 660, 380) }), { scale: 1.2 }).photo,
   ],
+  ["a close photo of a frame", () => onTable(invoice({ under: printedFrame }), CLOSE).photo],
+  ["a close photo of a dark band", () => onTable(banded(), CLOSE).photo],
   ["a bare table", () => picture(900, 1200, "#6B4F38")],
   ["a single pixel", () => picture(1, 1, "white")],
   ["a long strip", () => picture(4000, 2, "white")],

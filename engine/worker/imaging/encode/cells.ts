@@ -2,7 +2,7 @@
 import { longerSide } from "@/core/geometry/sizes";
 import type { Size } from "@/types/geometry";
 
-import { inCells, luma, type Plane } from "../planes";
+import { inCells, luma, type Plane } from "../../planes";
 
 const CELLS_A_SIDE = 375;
 

@@ -2,8 +2,8 @@
 import { longerSide } from "@/core/geometry/sizes";
 import type { Size } from "@/types/geometry";
 
+import { dilate, invert, type Plane, type Planes, planesOf, sharesOf } from "../../planes";
 import { fillGaps } from "../fill";
-import { dilate, invert, type Plane, type Planes, planesOf, sharesOf } from "../planes";
 import { eachInkPixel } from "./mask";
 
 /** A stroke's blurred fringe is about this share of the page's side: a quarter of a millimetre. */

@@ -3,14 +3,14 @@ import type { Encoding } from "@/constants/encodings";
 import { longerSide, scaleTo, shrinkTo } from "@/core/geometry/sizes";
 import type { Size } from "@/types/geometry";
 
-import { encodeJpeg, readPixels } from "../../pixels";
-import { interleave } from "../planes";
 import { A_LETTER, A_WORD } from "./cells";
 import { encodeG4 } from "./g4";
 import { isBlank, liftInk } from "./ground";
 import { sortInks } from "./inks";
 import { cutMask } from "./mask";
 import { type Survey, surveyPage } from "./survey";
+import { encodeJpeg, readPixels } from "../../pixels";
+import { interleave } from "../../planes";
 
 /** Below this share of `plainSide`, strokes are a pixel wide and need their greys to be read. */
 const TOO_SMALL = 0.7;

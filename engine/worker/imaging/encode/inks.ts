@@ -2,11 +2,11 @@
 import { hexOf } from "@/core/format/colour";
 import { clamp } from "@/core/geometry/rects";
 
-import { blur, erode, luma, type Plane, type Planes, quantile, sharesOf } from "../planes";
 import { A_WORD, cellAt } from "./cells";
 import { groupAlike } from "./groups";
 import { eachInkPixel } from "./mask";
 import type { Survey } from "./survey";
+import { blur, erode, luma, type Plane, type Planes, quantile, sharesOf } from "../../planes";
 
 /** Blur makes thin strokes paler than thick ones, so depth counts for less than hue. */
 const DEPTH_WEIGHT = 0.45;

@@ -1,9 +1,9 @@
 // Decides, pixel by pixel, what is ink.
 import type { Size } from "@/types/geometry";
 
-import { erode, type Plane } from "../planes";
 import { cellAt } from "./cells";
 import type { Survey } from "./survey";
+import { erode, type Plane } from "../../planes";
 
 /** Where a stroke's edge lies, from the ink nearby (0) to the paper (1). */
 const EDGE = 0.52;

@@ -1,5 +1,5 @@
 // Finds photographs, dark areas and white lettering, which a mask would turn into blots.
-import { blur, dilate, erode, type Plane, quantile, where } from "../planes";
+import { blur, dilate, erode, type Plane, quantile, where } from "../../planes";
 import { regionsOf } from "../regions";
 import { type Cells, VISIBLE, WHITE } from "./cells";
 

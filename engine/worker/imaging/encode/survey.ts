@@ -1,9 +1,9 @@
 // Looks a page over: where a 1-bit mask can carry it, and what would be left for the JPEG.
 import type { Size } from "@/types/geometry";
 
-import { blur, close, dilate, erode, type Plane, where } from "../planes";
 import { type Cells, measureCells, VISIBLE, WHITE } from "./cells";
 import { findPictures } from "./pictures";
+import { blur, close, dilate, erode, type Plane, where } from "../../planes";
 
 /** Ink for the mask takes this share of the light, in the colour that it takes most of. */
 const STRONG = 0.45;

@@ -2,10 +2,10 @@
 // how the light changes across it. Under a picture, the light is guessed from what lies around.
 import type { Size } from "@/types/geometry";
 
-import { fillGaps } from "../fill";
-import { dilate, erode, type Plane } from "../planes";
 import { ACROSS, findSurfaces } from "./surfaces";
 import { couldBeShadow, isGrey, isOnRim, tintOf, tintOfMain } from "./tints";
+import { dilate, erode, type Plane } from "../../planes";
+import { fillGaps } from "../fill";
 
 /** Tints are logarithms of a surface's colour over the paper's. Above this, it is paper. */
 const PALEST_TINT = -0.05;

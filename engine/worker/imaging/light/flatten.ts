@@ -4,7 +4,7 @@ import { longerSide, shrinkTo } from "@/core/geometry/sizes";
 import type { Quad, Size } from "@/types/geometry";
 
 import { readPixels } from "../../pixels";
-import type { Planes } from "../planes";
+import type { Planes } from "../../planes";
 
 export function flatten(photo: ImageBitmap, corners: Quad, size: Size): Planes {
   const scale = longerSide(size) / longerSide(trueSize(corners, photo));

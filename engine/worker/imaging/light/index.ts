@@ -7,9 +7,9 @@ import { longerSide, shrinkTo } from "@/core/geometry/sizes";
 import type { Lighting } from "@/types/calls/imaging";
 import type { Quad } from "@/types/geometry";
 
-import { close, inCells, interleave, type Plane, quantile, shrink } from "../planes";
 import { estimateLight } from "./estimate";
 import { flatten } from "./flatten";
+import { close, inCells, interleave, type Plane, quantile, shrink } from "../../planes";
 
 /** A4 at 65 dpi, where paper still shows between lines of small print. */
 const COPY_PIXELS = 420_000;

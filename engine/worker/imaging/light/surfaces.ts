@@ -2,7 +2,7 @@
 // Print changes colour in a step, and light changes it in a slope.
 import type { Size } from "@/types/geometry";
 
-import { erode, type Plane } from "../planes";
+import { erode, type Plane } from "../../planes";
 import { regionsOf } from "../regions";
 
 /** In cells: far enough to look across the cut between two surfaces. */

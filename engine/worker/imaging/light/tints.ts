@@ -2,8 +2,8 @@
 // blue over the paper's, and `lit` holds the same for each cell, over the light guessed so far.
 import type { Size } from "@/types/geometry";
 
-import { close, quantile } from "../planes";
 import { ACROSS } from "./surfaces";
+import { close, quantile } from "../../planes";
 
 /** A shadow keeps a third of the light, and a deeper one may be further off in hue. */
 const DEEPEST = -1.1;
