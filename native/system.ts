@@ -6,6 +6,11 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { openSettings } from "expo-linking";
 import { getLocales } from "expo-localization";
 import { AppState, BackHandler, Platform } from "react-native";
+import {
+  createWorkletRuntime,
+  runOnRuntimeAsync,
+  type WorkletRuntime,
+} from "react-native-worklets";
 
 import type { System } from "@/types/device";
 
@@ -13,6 +18,8 @@ const config = Constants.expoConfig;
 
 /** iOS is only "inactive" behind its own prompts, and the app goes on running. */
 const inForeground = () => AppState.currentState !== "background";
+
+let runtime: WorkletRuntime | undefined;
 
 export const system: System = {
   version: config?.version ?? "",
@@ -30,6 +37,11 @@ export const system: System = {
     // Android refuses both while the app has no window, and then no screen is to be kept on.
     const held = activateKeepAwakeAsync(tag).catch(() => {});
     return () => void held.then(() => deactivateKeepAwake(tag)).catch(() => {});
+  },
+  offThread(worklet, ...values) {
+    // An event loop would wake the thread sixty times a second for as long as the app runs.
+    runtime ??= createWorkletRuntime({ name: "drawing", enableEventLoop: false });
+    return runOnRuntimeAsync(runtime, worklet, ...values);
   },
   inForeground,
   onForegroundChange(listener) {

@@ -99,6 +99,11 @@ export interface System {
   openSettings(page: "app" | "notifications"): Promise<void>;
   /** Keeps the screen on until the returned function is called. */
   keepAwake(): () => void;
+  /** Runs a worklet away from the JS thread, and always on the same other one. */
+  offThread<Values extends unknown[], Result>(
+    worklet: (...values: Values) => Result,
+    ...values: Values
+  ): Promise<Result>;
   inForeground(): boolean;
   onForegroundChange(listener: (inForeground: boolean) => void): Unsubscribe;
   /** Takes over the hardware back button. The newest listener wins. */

@@ -23,6 +23,11 @@ export const system: System = {
     const wake = navigator.wakeLock.request().catch(() => null);
     return () => void wake.then((held) => held?.release());
   },
+  // Skia's objects cannot leave a browser's main thread, so waiting clicks only get to go first.
+  async offThread(worklet, ...values) {
+    await new Promise((resume) => setTimeout(resume, 0));
+    return worklet(...values);
+  },
   inForeground: () => !document.hidden,
   onForegroundChange: (listener) => listen("visibilitychange", () => listener(!document.hidden)),
   onBack(listener) {

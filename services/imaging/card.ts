@@ -14,14 +14,8 @@ import type { Rect, Size } from "@/types/geometry";
 
 import type { Context } from "../context";
 import { withScratch } from "../storage";
-import {
-  bitmapTurns,
-  drawOffscreen,
-  loadImage,
-  sizeOf,
-  storeImage,
-  untilForeground,
-} from "./bitmaps";
+import { bitmapTurns, loadImage, sizeOf } from "./bitmaps";
+import { writeDrawing } from "./offscreen";
 
 const DPI = 400;
 const pixels = (millimetres: number) => Math.round((millimetres / 25.4) * DPI);
@@ -86,12 +80,7 @@ export function composeCard(
       width: Math.max(...printed.map(({ width }) => width)),
       height: printed.reduce((sum, { height }) => sum + GAP + height, -GAP),
     };
-    await untilForeground(ctx);
-    await storeImage(
-      ctx,
-      drawOffscreen(size, (canvas) => drawSides(canvas, images, size)),
-      to,
-    );
+    await writeDrawing(ctx, { to, size }, (canvas) => drawSides(canvas, images, size));
     const [w, h] = [points(size.width), points(size.height)];
     return { size, picture: { x: (A4.width - w) / 2, y: points(TOP), w, h } };
   }

@@ -23,9 +23,8 @@ export interface PageLayout {
 export function layOut(
   photo: Size,
   { corners, rotation }: Pick<Recipe, "corners" | "rotation">,
-  maxSide = PAGE_SIDE,
 ): PageLayout {
-  const flat = shrinkTo(corners ? trueSize(corners, photo) : photo, Math.min(maxSide, PAGE_SIDE));
+  const flat = shrinkTo(corners ? trueSize(corners, photo) : photo, PAGE_SIDE);
   const inPhoto = corners ?? wholeQuad(photo);
   const trim = corners ? TRIM * longerSide(flat) : 0;
   const beyond = (edge: number) => (edge > 0 ? edge + trim : -trim);

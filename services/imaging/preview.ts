@@ -1,6 +1,6 @@
 // A page on screen while it is edited. It is drawn from a smaller copy of the photo, since pages
 // that are being finished meanwhile need the one full bitmap.
-import { AlphaType, ColorType } from "@shopify/react-native-skia";
+import { AlphaType, ColorType, Skia } from "@shopify/react-native-skia";
 
 import { hexOf } from "@/core/format/colour";
 import type { Point, Quad, Size } from "@/types/geometry";
@@ -8,7 +8,7 @@ import type { Recipe } from "@/types/recipe";
 
 import type { Context } from "../context";
 import { withScratch } from "../storage";
-import { drawOffscreen, loadImage } from "./bitmaps";
+import { loadImage } from "./bitmaps";
 import { drawPage } from "./draw";
 import { layOut } from "./layout";
 import { loadLight, measureLight } from "./light";
@@ -50,12 +50,14 @@ export function openPreview(
 
 /** The colour at a point of the finished page, as #RRGGBB. */
 export function colourAt(scene: Scene, recipe: Recipe, { x, y }: Point): string {
-  const drawn = drawOffscreen(ONE_PIXEL, (canvas) => {
-    canvas.translate(-x, -y);
-    drawPage(canvas, scene, recipe, layOut(scene.photoSize, recipe));
-  });
+  const surface = Skia.Surface.Make(1, 1);
+  if (!surface) throw new Error("No memory for a pixel");
+  const canvas = surface.getCanvas();
+  canvas.translate(-x, -y);
+  drawPage(canvas, scene, recipe, layOut(scene.photoSize, recipe));
+  const drawn = surface.makeImageSnapshot();
   const pixel = drawn.readPixels(0, 0, ONE_PIXEL);
-  drawn.dispose();
+  [drawn, surface].forEach((used) => used.dispose());
   if (!pixel) throw new Error("The page could not be read back");
   return hexOf([pixel[0], pixel[1], pixel[2]]);
 }

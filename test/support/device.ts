@@ -100,6 +100,7 @@ export function testDevice() {
       languages: () => ["en"],
       openSettings: jest.fn(),
       keepAwake: listening(),
+      offThread: async (worklet, ...values) => worklet(...values),
       inForeground: () => true,
       onForegroundChange: listening(),
       onBack: listening(),

@@ -70,6 +70,14 @@ const { requireNativeModule } = core;
 core.requireNativeModule = (name) => NATIVE_HALVES[name] ?? requireNativeModule(name);
 NativeModules.TextRecognition = mlKit;
 for (const [name, library] of Object.entries(LIBRARIES)) jest.doMock(name, () => library);
+jest.doMock("react-native-worklets", () => ({
+  ...jest.requireActual("react-native-worklets"),
+  createWorkletRuntime: () => ({}),
+  async runOnRuntimeAsync(_, worklet, ...values) {
+    if (!worklet.__workletHash) throw new Error("The function is not a worklet");
+    return worklet(...values);
+  },
+}));
 
 configure({ asyncUtilTimeout: 30_000 });
 eraseHandset();
