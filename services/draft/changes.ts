@@ -3,32 +3,36 @@ import { addTurn } from "@/core/geometry/turns";
 import type { Recipe } from "@/types/recipe";
 
 import type { Context } from "../context";
+import type { Queries } from "../database";
 import { commitAndDrop } from "../storage";
 import { STEPS } from "./steps";
 import { draftPages, dropPages, mirrorDraft, revisePage } from "./store";
 
-async function reviseRecipe(ctx: Context, id: string, revise: (old: Recipe) => Partial<Recipe>) {
-  await ctx.db.transaction((tx) =>
-    revisePage(tx, id, ({ recipe, chosen, steps }) => {
-      const changes = revise(recipe);
-      return {
-        recipe: { ...recipe, ...changes },
-        chosen: [...new Set([...chosen, ...(Object.keys(changes) as (keyof Recipe)[])])],
-        steps: STEPS.filter((step) => steps.includes(step) || step === "draw" || step === "encode"),
-      };
-    }),
-  );
+function reviseRecipe(tx: Queries, id: string, revise: (old: Recipe) => Partial<Recipe>) {
+  return revisePage(tx, id, ({ recipe, chosen, steps }) => {
+    const changes = revise(recipe);
+    return {
+      recipe: { ...recipe, ...changes },
+      chosen: [...new Set([...chosen, ...(Object.keys(changes) as (keyof Recipe)[])])],
+      steps: STEPS.filter((step) => steps.includes(step) || step === "draw" || step === "encode"),
+    };
+  });
+}
+
+/** By page id, only what the user changed: the app no longer chooses those parts by itself. */
+export async function changeRecipes(ctx: Context, edits: Record<string, Partial<Recipe>>) {
+  await ctx.db.transaction(async (tx) => {
+    for (const [id, changes] of Object.entries(edits)) await reviseRecipe(tx, id, () => changes);
+  });
   await mirrorDraft(ctx);
 }
 
-/** Give only what the user changed: the app no longer chooses those parts by itself. */
-export function changeRecipe(ctx: Context, id: string, changes: Partial<Recipe>): Promise<void> {
-  return reviseRecipe(ctx, id, () => changes);
-}
-
 /** A quarter turn clockwise. */
-export function rotatePage(ctx: Context, id: string): Promise<void> {
-  return reviseRecipe(ctx, id, ({ rotation }) => ({ rotation: addTurn(rotation, 90) }));
+export async function rotatePage(ctx: Context, id: string): Promise<void> {
+  await ctx.db.transaction((tx) =>
+    reviseRecipe(tx, id, ({ rotation }) => ({ rotation: addTurn(rotation, 90) })),
+  );
+  await mirrorDraft(ctx);
 }
 
 export async function orderPages(ctx: Context, ids: string[]): Promise<void> {

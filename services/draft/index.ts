@@ -1,4 +1,4 @@
-export { changeRecipe, discardDraft, orderPages, removePage, rotatePage } from "./changes";
+export { changeRecipes, discardDraft, orderPages, removePage, rotatePage } from "./changes";
 export { addPhotos, addShot, reopenPage } from "./intake";
 export { turnPicture } from "./photo";
 export { resumeDraft } from "./resume";

@@ -4,7 +4,7 @@ import path from "node:path";
 import { unzipSync } from "fflate";
 
 import { Cancelled, explain } from "@/core/jobs";
-import { addPhotos, changeRecipe, draftStore } from "@/services/draft";
+import { addPhotos, changeRecipes, draftStore } from "@/services/draft";
 import { breaksSignature } from "@/services/export";
 import { startApp } from "@/test/support/device";
 import {
@@ -53,7 +53,7 @@ test("an erased word is in neither the pixels nor the text of what is shared", a
   await addPhotos(ctx, [photo(1), photo(2)]);
   const points = [20, 130].map((x) => ({ x, y: 60 }));
   const [first] = draftStore(ctx).getState().pages;
-  await changeRecipe(ctx, first.id, { strokes: [{ points, width: 40, color: "#FFFFFF" }] });
+  await changeRecipes(ctx, { [first.id]: { strokes: [{ points, width: 40, color: "#FFFFFF" }] } });
   const file = await share(ctx, await scanDocument(ctx, []));
   expect(lookAtPdf(file).map(({ box }) => box !== null)).toEqual([false, true]);
   expect(

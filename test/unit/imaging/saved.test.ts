@@ -2,7 +2,7 @@
 import fs from "node:fs";
 
 import { KB } from "@/constants/limits";
-import { addPhotos, changeRecipe, finishedPages, saveDraft } from "@/services/draft";
+import { addPhotos, changeRecipes, finishedPages, saveDraft } from "@/services/draft";
 import { whenRead } from "@/services/ocr";
 import { recognised, startApp } from "@/test/support/device";
 import { share } from "@/test/support/exports";
@@ -15,7 +15,7 @@ import { saveChoices } from "@/test/support/scan";
 async function saveEdited(ctx, photo, changes) {
   await addPhotos(ctx, [ctx.device.outside("photo.jpg", photo)]);
   const [{ id }] = await finishedPages(ctx, null);
-  await changeRecipe(ctx, id, { corners: null, rotation: 0, ...changes });
+  await changeRecipes(ctx, { [id]: { corners: null, rotation: 0, ...changes } });
   const [document] = await saveDraft(ctx, saveChoices({ languages: ["en"] }));
   await whenRead(ctx, document.id);
   return share(ctx, document);

@@ -5,7 +5,7 @@ import { annotationsOfPage, newAnnotation, putAnnotations } from "@/services/ann
 import {
   addPhotos,
   addShot,
-  changeRecipe,
+  changeRecipes,
   draftStore,
   finishedPages,
   reopenPage,
@@ -99,11 +99,15 @@ test("Smart Edit again: an erased word is gone, and a mark follows a crop", asyn
   await writePageText(ctx.db, pages[0].id, { ...text, correction });
 
   const at = (x, y) => ({ x, y });
-  await changeRecipe(ctx, await reopenPage(ctx, pages[0], 0), {
-    strokes: [{ points: [at(20, 60), at(130, 60)], width: 40, color: "#FFFFFF" }],
+  await changeRecipes(ctx, {
+    [await reopenPage(ctx, pages[0], 0)]: {
+      strokes: [{ points: [at(20, 60), at(130, 60)], width: 40, color: "#FFFFFF" }],
+    },
   });
-  await changeRecipe(ctx, await reopenPage(ctx, pages[1], 0), {
-    corners: [at(20, 40), at(200, 40), at(200, 300), at(20, 300)],
+  await changeRecipes(ctx, {
+    [await reopenPage(ctx, pages[1], 0)]: {
+      corners: [at(20, 40), at(200, 40), at(200, 300), at(20, 300)],
+    },
   });
   expect(await warningsFor(ctx, old, planOf(pages))).toEqual([
     { key: "pages.losesCorrection", values: { page: 1 } },

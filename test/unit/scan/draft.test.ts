@@ -2,7 +2,7 @@ import { wholeQuad } from "@/core/geometry/quads";
 import {
   addPhotos,
   addShot,
-  changeRecipe,
+  changeRecipes,
   discardDraft,
   draftStore,
   finishedPages,
@@ -65,7 +65,7 @@ test("a late crop or turn never undoes the user's own", async () => {
   const [id] = idsOf(ctx);
 
   await finder.reached;
-  await changeRecipe(ctx, id, { corners: own });
+  await changeRecipes(ctx, { [id]: { corners: own } });
   finder.release();
   await reader.reached;
   await rotatePage(ctx, id);
@@ -78,6 +78,17 @@ test("a late crop or turn never undoes the user's own", async () => {
       drawing: { recipe: { rotation: 90 } },
     },
   ]);
+});
+
+test("changes to several pages are stored together or not at all", async () => {
+  const { ctx, device, photo } = await startScanner();
+  holdBack(device.images, "redraw");
+  await addShot(ctx, photo(1));
+  const edit = { filter: "greyscale" };
+
+  await expect(changeRecipes(ctx, { [idsOf(ctx)[0]]: edit, gone: edit })).rejects.toThrow();
+  await addShot(ctx, photo(2));
+  expect(draftStore(ctx).getState().pages[0].recipe.filter).toBe("enhance");
 });
 
 test("a scan that is discarded while it is worked on leaves nothing", async () => {

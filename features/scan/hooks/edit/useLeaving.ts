@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { attempt, confirm } from "@/components/overlay";
 import { useApp } from "@/hooks/useApp";
 import { useBackButton } from "@/hooks/useBackButton";
-import { changeRecipe } from "@/services/draft";
+import { changeRecipes } from "@/services/draft";
 import type { Recipe } from "@/types/recipe";
 
 /** `edits` are by page id. */
@@ -15,7 +15,6 @@ export function useLeaving(edits: Record<string, Partial<Recipe>>) {
   const ctx = useApp();
   const navigation = useNavigation();
   const [applying, setApplying] = useState(false);
-  const changes = Object.entries(edits);
 
   // A second tap must not take the screen below with it.
   const cancel = () => navigation.isFocused() && navigation.goBack();
@@ -27,13 +26,13 @@ export function useLeaving(edits: Record<string, Partial<Recipe>>) {
       action: t("common.discard"),
       danger: true,
     };
-    if (changes.length === 0 || (await confirm(question))) cancel();
+    if (Object.keys(edits).length === 0 || (await confirm(question))) cancel();
   }
 
   async function apply() {
     setApplying(true);
     await attempt(async () => {
-      for (const [pageId, edit] of changes) await changeRecipe(ctx, pageId, edit);
+      await changeRecipes(ctx, edits);
       cancel();
     });
     setApplying(false);
