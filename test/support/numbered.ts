@@ -77,7 +77,7 @@ export function watchfulRecogniser({ files }, platform = "android") {
       const pen = createCanvas(width, height).getContext("2d");
       pen.drawImage(picture, 0, 0, width, height);
       const { data } = pen.getImageData(0, 0, width, height);
-      const at = (x, y, i = 4 * (Math.floor(y) * width + x)) => [data[i], data[i + 1], data[i + 2]];
+      const at = (x, y, i = 4 * (y * width + x)) => [data[i], data[i + 1], data[i + 2]];
       const pixels = { width, height, at };
       const red = boundsWhere(pixels, (rgb) => rgb[0] - rgb[2] > 30);
       const blue = boundsWhere(pixels, (rgb) => rgb[2] - rgb[0] > 30);

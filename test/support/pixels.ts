@@ -1,8 +1,8 @@
 // Looks at a picture's pixels, by boxes in units of the caller's choosing.
 import { createCanvas, loadImage } from "@napi-rs/canvas";
 
-export const white = (pixel) => Math.min(...pixel) >= 245;
-export const black = (pixel) => Math.max(...pixel) < 90;
+export const white = (pixel) => pixel.every((value) => value >= 245);
+export const black = (pixel) => pixel.every((value) => value < 90);
 export const red = ([r, g, b]) => r - Math.max(g, b) > 60;
 export const blue = ([r, g, b]) => b - Math.max(r, g) > 50;
 export const near =

@@ -30,7 +30,7 @@ export function pdfPixels(file, page = 1, dpi = 72) {
   const [header, ...sides] = /^P6\n(\d+) (\d+)\n255\n/.exec(ppm.toString("latin1", 0, 30));
   const [width, height] = sides.map(Number);
   const at = (x, y) => {
-    const start = header.length + 3 * (Math.floor(y) * width + Math.floor(x));
+    const start = header.length + 3 * ((y | 0) * width + (x | 0));
     return [ppm[start], ppm[start + 1], ppm[start + 2]];
   };
   /** The share of a box's pixels whose [r, g, b] passes the test. */

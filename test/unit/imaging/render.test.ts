@@ -15,6 +15,8 @@ import { PAPERS, PLACES, shoot } from "@/test/support/papers";
 import { black, blue, near, pixelsOf, red, white } from "@/test/support/pixels";
 
 const FORM = shoot(PAPERS.form);
+/** CanvasKit runs a shader at microseconds a pixel, so what needs no detail is drawn from this. */
+const SMALL_FORM = shoot(PAPERS.form, { width: 238 });
 const IN_BOX = { x: 450, y: 340, w: 80, h: 100 };
 const IN_DARK = { x: 100, y: 520, w: 70, h: 50 };
 const IN_LIGHT = { ...PLACES.blank, w: 150 };
@@ -33,7 +35,7 @@ async function render(photo, changes = {}, app = ctx) {
     recipe: { ...INITIAL_RECIPE, ...changes },
     to: "page.jpg",
   });
-  return pixelsOf(await app.files.read("page.jpg"));
+  return pixelsOf(await app.files.read("page.jpg"), changes.corners ? undefined : A4.width);
 }
 
 describe("Enhance", () => {
@@ -69,15 +71,15 @@ describe("Enhance", () => {
 });
 
 test("Original keeps the photo's colours, and Greyscale has none", async () => {
-  expect((await render(FORM, { filter: "original" })).share(lamplit, IN_LIGHT)).toBe(1);
-  const grey = await render(FORM, { filter: "greyscale" });
+  expect((await render(SMALL_FORM, { filter: "original" })).share(lamplit, IN_LIGHT)).toBe(1);
+  const grey = await render(SMALL_FORM, { filter: "greyscale" });
   expect(grey.share(([r, g, b]) => r === g && g === b)).toBe(1);
   expect(grey.share(near([230, 230, 230]), IN_BOX)).toBeGreaterThan(0.95);
 });
 
 test("Black & White follows its threshold, and a shadow does not turn black", async () => {
   async function blackShares(changes) {
-    const page = await render(FORM, { filter: "blackWhite", ...changes });
+    const page = await render(SMALL_FORM, { filter: "blackWhite", ...changes });
     return [PLACES.blank, IN_BOX, IN_DARK].map((box) => Math.round(100 * page.share(black, box)));
   }
   expect(await blackShares({})).toEqual([0, 0, 100]);
@@ -116,13 +118,13 @@ test.each([1, 3, 12])("a photo %i pixels wide is drawn", async (width) => {
 test("without the engine, a page keeps the photo's own light", async () => {
   const app = await startApp();
   app.device.engine.start = () => Promise.reject(new Error("No WebView"));
-  expect((await render(FORM, {}, app)).share(lamplit, IN_LIGHT)).toBe(1);
+  expect((await render(SMALL_FORM, {}, app)).share(lamplit, IN_LIGHT)).toBe(1);
 });
 
 test("one photo is decoded at a time, and none is drawn in the background", async () => {
   const app = await startApp();
   const { system } = app.device;
-  await app.files.write("photo.jpg", FORM);
+  await app.files.write("photo.jpg", SMALL_FORM);
   const decode = jest.spyOn(Skia.Image, "MakeImageFromEncoded");
   const alive = () => decode.mock.results.filter(({ value }) => !value.ref.isDeleted()).length;
   system.inForeground = () => false;
