@@ -39,8 +39,7 @@ export const system: System = {
     return () => void held.then(() => deactivateKeepAwake(tag)).catch(() => {});
   },
   offThread(worklet, ...values) {
-    // An event loop would wake the thread sixty times a second for as long as the app runs.
-    runtime ??= createWorkletRuntime({ name: "drawing", enableEventLoop: false });
+    runtime ??= createWorkletRuntime({ name: "drawing" });
     return runOnRuntimeAsync(runtime, worklet, ...values);
   },
   inForeground,
