@@ -63,7 +63,9 @@ function widen(values: number[], view: DataView, from: number, to: number): numb
   let at = from;
   while (at + 4 <= to && view.getUint16(at, true) !== 1) at += 4 + view.getUint16(at + 2, true);
   at += 4;
-  return values.map((value) => (value === 0xffffffff && (at += 8) <= to ? uint64(view, at - 8) : value));
+  return values.map((value) =>
+    value === 0xffffffff && (at += 8) <= to ? uint64(view, at - 8) : value,
+  );
 }
 
 function entryAt(view: DataView, at: number): { entry: Entry; next: number } {
@@ -75,8 +77,16 @@ function entryAt(view: DataView, at: number): { entry: Entry; next: number } {
   const next = extraAt + short(30) + short(32);
   if (next > view.byteLength) throw new Refusal("backup.errors.damaged");
   const name = strFromU8(new Uint8Array(view.buffer, view.byteOffset + nameAt, short(28)));
-  const [size, packedSize, headerAt] = widen([24, 20, 42].map(long), view, extraAt, extraAt + short(30));
-  return { entry: { name, size, packedSize, headerAt, deflated: short(10) !== 0, crc: long(16) }, next };
+  const [size, packedSize, headerAt] = widen(
+    [24, 20, 42].map(long),
+    view,
+    extraAt,
+    extraAt + short(30),
+  );
+  return {
+    entry: { name, size, packedSize, headerAt, deflated: short(10) !== 0, crc: long(16) },
+    next,
+  };
 }
 
 const leavesArchive = (name: string) => /^([/\\]|\w:)|(^|[/\\])\.\.([/\\]|$)/.test(name);

@@ -43,13 +43,26 @@ function storeEdition(ctx: Context, build: Build, describe: Commit<Known>): Prom
     return async (tx, drop) => {
       const known = await describe(tx, drop);
       const name = await settleName(ctx, tx, known);
-      const stored = { ...known, ...name, filePath, thumbPath, signed, sizeBytes, pageCount: built.length };
+      const stored = {
+        ...known,
+        ...name,
+        filePath,
+        thumbPath,
+        signed,
+        sizeBytes,
+        pageCount: built.length,
+      };
       await documents.insert(tx, [stored], "id");
       await tx.run(
         "DELETE FROM pages WHERE documentId = ? AND id NOT IN (SELECT value FROM json_each(?))",
         [known.id, JSON.stringify(built.map((page) => page.id))],
       );
-      const rows = built.map((page, index) => ({ plain: false, ...page, documentId: known.id, index }));
+      const rows = built.map((page, index) => ({
+        plain: false,
+        ...page,
+        documentId: known.id,
+        index,
+      }));
       await pages.insert(tx, rows, "id");
       await alongside?.(tx, drop);
       return getDocument(tx, known.id);
