@@ -112,7 +112,8 @@ test("sharing asks first while OCR runs, and before it changes a signed PDF", as
     const post = Worker.prototype.postMessage;
     Worker.prototype.postMessage = function (message, ...rest) {
       const send = () => post.call(this, message, ...rest);
-      return message?.action === "recognize" ? promise.then(send) : send();
+      const recognises = ["latin", "devanagari"].includes(message?.argumentList?.[1]?.value);
+      return recognises ? promise.then(send) : send();
     };
     return resolve;
   });
