@@ -12,7 +12,7 @@ const WEIGHT = {
   /** The root of the share of the writing that is cut off. */
   lostInk: -9,
   /** The share that is cut off of all that is on the sheet. */
-  lostMarks: -10,
+  lostMarks: -8,
   /** Opposite sides are nearly parallel in most photos. */
   taper: -2.5,
   /**
@@ -26,7 +26,7 @@ const WEIGHT = {
 const SPARE_CELLS = 10;
 
 /** Too much table is a nuisance, but a cut is a loss: a much larger quad wins a close race. */
-const CAUTION = { larger: 1.15, score: 0.3 };
+const CAUTION = { larger: 1.15, score: 0.15 };
 
 function runningTotals({ data }: Plane): Float64Array {
   const totals = new Float64Array(data.length + 1);

@@ -2,6 +2,7 @@
 import { clamp } from "@/core/geometry/rects";
 import type { Point } from "@/types/geometry";
 
+import { quantile } from "../planes";
 import {
   cornersOf,
   distanceAcross,
@@ -17,12 +18,8 @@ const STATIONS = 48;
 const RUN = 9;
 /** In pixels: how far the rough side may be out. */
 const SEARCH = 9;
-/** A bowed side is cut at its hollow, so that no table shows, but by no more than half a margin. */
-const MOST_TRIM = 5;
-
-function quantile(values: number[], share: number): number {
-  return [...values].sort((a, b) => a - b)[Math.floor(share * (values.length - 1))];
-}
+/** A bowed side is cut at its hollow, so that no table shows, but by under a millimetre. */
+const MOST_TRIM = 2;
 
 function colourAt({ data, width }: ImageData, side: Line, along: number, across: number) {
   const colour = [0, 0, 0];
