@@ -23,7 +23,8 @@ function canCross(value, seen = new Set()) {
 function faultsOf({ __closure: captured, __initData: { code, location } }) {
   const called = [...code.matchAll(/(?<![\w$.])([\w$]+)((?:\??\.[\w$]+)*)(?:\?\.)?\(/g)];
   const strangers = called.filter(([, name, members]) => {
-    if (!Object.hasOwn(captured, name)) return false;
+    // On a phone Skia is a host object, which any thread may call.
+    if (name === "Skia" || !Object.hasOwn(captured, name)) return false;
     let value = captured[name];
     for (const member of members.match(/[\w$]+/g) ?? []) {
       if (!value || isShared(value) || !Object.hasOwn(value, member)) return false;

@@ -1,3 +1,5 @@
+import { createCanvas } from "@napi-rs/canvas";
+
 import { wholeQuad } from "@/core/geometry/quads";
 import {
   addPhotos,
@@ -126,6 +128,13 @@ test("only one whole photo is decoded at a time", async () => {
 
   expect(await finishedPages(ctx, null)).toHaveLength(4);
   expect(most).toBe(1);
+});
+
+test("a photo as wide as one of 48 MP is reduced before anything draws it", async () => {
+  const { ctx, device } = await startScanner();
+  await addShot(ctx, device.outside("wide.jpg", createCanvas(8000, 32).encodeSync("jpeg")));
+
+  expect(await finishedPages(ctx, null)).toMatchObject([{ photoSize: { width: 3500 } }]);
 });
 
 test("a scan stops at 100 pages, and one of them can still be retaken", async () => {

@@ -4,6 +4,7 @@ import type { Size } from "@/types/geometry";
 
 import { erode, type Plane } from "../../planes";
 import { regionsOf } from "../regions";
+import { findIslands } from "./islands";
 
 /** In cells: far enough to look across the cut between two surfaces. */
 export const ACROSS = 6;
@@ -44,7 +45,7 @@ export function findSurfaces(channels: Float32Array[], grid: Size): number[][] {
   const [red, green, blue] = channels.map((channel) =>
     channel.map((value) => Math.log(value + GRAIN)),
   );
-  const smooth = new Uint8Array(green.length).fill(255);
+  const smooth = findIslands([red, green, blue], grid).map((island) => (island ? 0 : 255));
   cutSteps(smooth, green, grid, BRIGHTNESS);
   for (const other of [red, blue]) {
     cutSteps(
