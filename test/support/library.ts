@@ -53,7 +53,7 @@ export const share = (ctx, id, options = {}) =>
   );
 
 export async function fillLibrary(ctx) {
-  const photos = [smallPhoto(ctx.device), smallPhoto(ctx.device, 300)];
+  const photos = [smallPhoto(ctx.device), smallPhoto(ctx.device, 500)];
   const scan = await scanDocument(ctx, photos, { name: "fax 7 पावती" });
   const imported = await importPdf(ctx, sample("Office papers.pdf"), { ocr: true });
   await whenRead(ctx, imported.id);
