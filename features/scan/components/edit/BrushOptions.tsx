@@ -7,7 +7,6 @@ import { IconButton } from "@/components/IconButton";
 import { Range } from "@/components/Range";
 import { BRUSH_SIZE } from "@/constants/limits";
 import { INK_SWATCHES } from "@/constants/swatches";
-import { SPACE } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
 import { mixColour } from "./mixColour";
@@ -78,7 +77,7 @@ export function BrushOptions({ tools, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  colours: { flexDirection: "row", justifyContent: "space-between", paddingLeft: SPACE.xs },
+  colours: { flexDirection: "row", justifyContent: "center" },
   inHand: {
     position: "absolute",
     left: 10,
