@@ -8,8 +8,8 @@ export interface Strip extends Rows {
   bottom: number;
 }
 
-/** About a hundred words, which take longer to read than a worker takes to start. */
-const STROKES_PER_STRIP = 25_000;
+/** About thirty words, so that even a short letter is shared between cores. */
+const STROKES_PER_STRIP = 8000;
 
 /** Shares of the page's height: how far a cut moves to find a gap, and a tall line. */
 const REACH = 0.04;
