@@ -1,3 +1,3 @@
-export { fileNameFor } from "./fileName";
+export { createFileNamer, fileNameFor } from "./fileName";
 export { autoName, DEFAULT_NAME_PATTERN, patternProblem } from "./pattern";
 export { mendName, nameKey, nameProblem, numberedName, tidyName } from "./rules";

@@ -3,7 +3,7 @@ import * as v from "valibot";
 
 import { MIME } from "@/constants/files";
 import { createPacer } from "@/core/jobs";
-import { autoName, fileNameFor, nameKey } from "@/core/names";
+import { autoName, createFileNamer } from "@/core/names";
 import type { Destination } from "@/types/files";
 import type { Job } from "@/types/jobs";
 import type { Document } from "@/types/library";
@@ -25,18 +25,6 @@ export interface BackupOutcome {
 }
 
 const asLine = (value: unknown) => new TextEncoder().encode(`${JSON.stringify(value)}\n`);
-
-/** Two long names can be the same once they are cut to fit a file system. */
-function createPdfNamer(): (name: string) => string {
-  const taken = new Set<string>();
-  return (name) => {
-    let fileName = fileNameFor(name, ".pdf");
-    for (let count = 2; taken.has(nameKey(fileName)); count++)
-      fileName = fileNameFor(name, ` (${count}).pdf`);
-    taken.add(nameKey(fileName));
-    return `Documents/${fileName}`;
-  };
-}
 
 /** Writes the document's records into `scratch`, and lists all of its files. */
 async function gather(ctx: Context, scratch: string, document: Document, nth: number, pdf: string) {
@@ -76,18 +64,19 @@ export function backUp(
   return withScratch(ctx, async (scratch) => {
     const now = new Date();
     const pace = createPacer(job.signal);
-    const pdfNameFor = createPdfNamer();
+    const nameFile = createFileNamer();
     const entries = [{ name: MANIFEST, path: `${scratch}/${MANIFEST}` }];
     const leftOut = [];
     let documents = 0;
 
     for (const id of await documentIds(ctx.db)) {
       const document = await getDocument(ctx.db, id);
-      if ((await ctx.files.size(document.filePath)) === null) leftOut.push(document.name);
-      else
-        entries.push(
-          ...(await gather(ctx, scratch, document, documents++, pdfNameFor(document.name))),
-        );
+      if ((await ctx.files.size(document.filePath)) === null) {
+        leftOut.push(document.name);
+      } else {
+        const pdf = `Documents/${nameFile(document.name, ".pdf")}`;
+        entries.push(...(await gather(ctx, scratch, document, documents++, pdf)));
+      }
       await pace();
     }
     const createdAt = now.toISOString();

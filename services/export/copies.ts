@@ -1,6 +1,6 @@
 // Makes the files that Share and Export hand over.
 import { throwIfCancelled } from "@/core/jobs";
-import { fileNameFor, nameKey } from "@/core/names";
+import { createFileNamer } from "@/core/names";
 import type { Size } from "@/types/geometry";
 import type { Job } from "@/types/jobs";
 
@@ -34,20 +34,10 @@ async function filesFor(ctx: Context, order: Order, format: Format, folder: stri
   });
 }
 
-/** Two long names can be cut to the same 255 bytes. */
-function freeName(taken: Set<string>, name: string, ending: string): string {
-  let fileName = fileNameFor(name, ending);
-  for (let count = 2; taken.has(nameKey(fileName)); count++) {
-    fileName = fileNameFor(name, ` (${count})${ending}`);
-  }
-  taken.add(nameKey(fileName));
-  return fileName;
-}
-
 export async function makeCopies(ctx: Context, request: Request, job: Job = {}): Promise<Copy[]> {
   const { ids, folder, format = "pdf" } = request;
   const copies: Copy[] = [];
-  const taken = new Set<string>();
+  const nameFile = createFileNamer();
   for (const [at, id] of ids.entries()) {
     const order = await readOrder(ctx, id, request);
     const documentName = order.document.name;
@@ -58,7 +48,7 @@ export async function makeCopies(ctx: Context, request: Request, job: Job = {}):
         job.onProgress?.({ done: at + done / total, total: ids.length }),
     });
     for (const { ending, ...file } of made) {
-      const fileName = freeName(taken, documentName, ending);
+      const fileName = nameFile(documentName, ending);
       const path = `${folder}/named/${fileName}`;
       await ctx.files.move(file.path, path);
       copies.push({ ...file, path, fileName, documentName, format });
