@@ -1,23 +1,17 @@
 // Streams stored files into one ordinary ZIP, in flat memory.
 import { Zip, type ZipInputFile } from "fflate";
 
-import { createPacer, Refusal } from "@/core/jobs";
+import { createPacer } from "@/core/jobs";
 import type { Job } from "@/types/jobs";
 
 import type { Context } from "../context";
-import { requireSpace } from "../storage";
+import { fileSize, requireSpace } from "../storage";
 import { checksumOf, SLICE_BYTES } from "./slices";
 
 export interface NewEntry {
   /** Its path inside the archive. */
   name: string;
   path: string;
-}
-
-async function sizeOf({ files }: Context, path: string): Promise<number> {
-  const size = await files.size(path);
-  if (size === null) throw new Refusal("errors.missingFile");
-  return size;
 }
 
 /** Nothing is deflated: PDFs and JPEGs would gain little, at a great cost on a phone. */
@@ -30,7 +24,7 @@ export async function writeZip(
   const pace = createPacer(job.signal);
   const sized = [];
   for (const entry of entries) {
-    sized.push({ ...entry, size: await sizeOf(ctx, entry.path) });
+    sized.push({ ...entry, size: await fileSize(ctx.files, entry.path) });
     await pace();
   }
   const total = sized.reduce((sum, { size }) => sum + size, 0);

@@ -1,5 +1,5 @@
 // Copies a document whole: its files, its pages, and their text and annotations.
-import { createPacer, Refusal } from "@/core/jobs";
+import { createPacer } from "@/core/jobs";
 import type { Job } from "@/types/jobs";
 import type { Document } from "@/types/library";
 
@@ -8,7 +8,7 @@ import { addDocument, getDocument, getPages } from "../library";
 import { folderOf } from "../library/store";
 import { queueReading } from "../ocr";
 import { readPageContent, writePageContent } from "../pageContent";
-import { requireSpace } from "../storage";
+import { fileSize, requireSpace } from "../storage";
 
 export async function duplicateDocument(
   ctx: Context,
@@ -18,7 +18,7 @@ export async function duplicateDocument(
   const { db, files, device } = ctx;
   const original = await getDocument(db, originalId);
   const pages = await getPages(db, originalId);
-  if ((await files.size(original.filePath)) === null) throw new Refusal("errors.missingFile");
+  await fileSize(files, original.filePath); // Refuses early if the PDF is gone.
   await requireSpace(ctx, original.sizeBytes);
 
   const id = device.system.newId();

@@ -4,16 +4,22 @@ import type { Job } from "@/types/jobs";
 
 import type { Context } from "../context";
 import { climbDown, type Sized, TooLarge } from "./fit/ladder";
-import { NO_LIMIT, type Order, sizeOf } from "./order";
+import { NO_LIMIT, type Order } from "./order";
 import { pdfCopy } from "./pdfCopy";
 import { drawPage, JPEG_RUNGS, jpegOnRung } from "./pictures";
+import { fileSize } from "../storage";
 
 async function fitJpeg(ctx: Context, from: string, to: string, limit: number, { signal }: Job) {
   async function tryRung(rung: number) {
     throwIfCancelled(signal);
     return jpegOnRung(ctx, from, `${to}-rung-${rung}.jpg`, rung);
   }
-  return climbDown({ rungs: JPEG_RUNGS.length, limit, topBytes: await sizeOf(ctx, from), tryRung });
+  return climbDown({
+    rungs: JPEG_RUNGS.length,
+    limit,
+    topBytes: await fileSize(ctx.files, from),
+    tryRung,
+  });
 }
 
 export async function jpegCopies(ctx: Context, order: Order, folder: string, job: Job) {

@@ -7,6 +7,7 @@ import { annotationsOfDocument } from "../annotations";
 import type { Context } from "../context";
 import { getDocument, getPages } from "../library";
 import { readingStore } from "../ocr";
+import { fileSize } from "../storage";
 
 /** Finite, so that a page of infinite weight, which cannot be copied at all, is still over it. */
 export const NO_LIMIT = Number.MAX_SAFE_INTEGER;
@@ -36,12 +37,6 @@ export interface Order {
   limit: number;
 }
 
-export async function sizeOf({ files }: Context, path: string): Promise<number> {
-  const size = await files.size(path);
-  if (size === null) throw new Refusal("errors.missingFile");
-  return size;
-}
-
 export async function readOrder(ctx: Context, id: string, options: CopyOptions): Promise<Order> {
   const document = await getDocument(ctx.db, id);
   const all = await getPages(ctx.db, id);
@@ -53,7 +48,7 @@ export async function readOrder(ctx: Context, id: string, options: CopyOptions):
   const dropsFooter = unwanted && pages.some(({ footer }) => footer);
   return {
     document,
-    storedBytes: await sizeOf(ctx, document.filePath),
+    storedBytes: await fileSize(ctx.files, document.filePath),
     pages,
     annotations: (await annotationsOfDocument(ctx.db, id)).filter(({ pageId }) => ids.has(pageId)),
     dropsFooter,

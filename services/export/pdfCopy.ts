@@ -8,14 +8,15 @@ import { hiddenLines, pagesWithHiddenText } from "../text";
 import { type Sized, TooLarge } from "./fit/ladder";
 import { rebuild } from "./fit/rebuild";
 import { copyAndFlatten, type TextOf } from "./flatten";
-import { keepsSignature, type Order, sizeOf } from "./order";
+import { keepsSignature, type Order } from "./order";
+import { fileSize } from "../storage";
 
 async function appendedCopy(ctx: Context, order: Order, folder: string, job: Job): Promise<Sized> {
   const path = `${folder}/copy.pdf`;
   async function copyWith(textOf: TextOf | null) {
     await ctx.files.remove(path);
     await copyAndFlatten(ctx, order, path, textOf, job);
-    return { path, bytes: await sizeOf(ctx, path) };
+    return { path, bytes: await fileSize(ctx.files, path) };
   }
 
   const read = await pagesWithHiddenText(ctx.db, order.document.id);

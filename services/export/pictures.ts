@@ -4,7 +4,7 @@ import { longerSide } from "@/core/geometry/sizes";
 import type { Page } from "@/types/library";
 
 import type { Context } from "../context";
-import { sizeOf } from "./order";
+import { fileSize } from "../storage";
 
 /** Finer than pages are saved, for when a limit leaves room for a picture that is true in every detail. */
 export const FINE_RUNGS = [
@@ -44,5 +44,5 @@ export async function drawPage(
 export async function jpegOnRung(ctx: Context, from: string, path: string, rung: number) {
   const { detailSide: maxSide, quality } = JPEG_RUNGS[rung];
   const size = await ctx.device.images.redraw(from, path, { maxSide, quality });
-  return { path, size, bytes: await sizeOf(ctx, path) };
+  return { path, size, bytes: await fileSize(ctx.files, path) };
 }

@@ -6,9 +6,10 @@ import type { Sized } from "./ladder";
 import { createPlanner } from "./plan";
 import type { Context } from "../../context";
 import { type Extract, ifSound, openExtract, picturesOnly } from "../../pdf";
+import { fileSize } from "../../storage";
 import { hiddenLines, shownLines } from "../../text";
 import { flatten, type TextOf } from "../flatten";
-import { NO_LIMIT, type Order, sizeOf } from "../order";
+import { NO_LIMIT, type Order } from "../order";
 
 type Plan = (Picture | null)[];
 
@@ -51,7 +52,7 @@ export async function startTries(ctx: Context, order: Order, folder: string, job
     };
     await extract.write(path, plan);
     await flatten(ctx, order, path, textOf, quietly);
-    return { plan, path, bytes: await sizeOf(ctx, path) };
+    return { plan, path, bytes: await fileSize(ctx.files, path) };
   }
 
   async function pictureOf(at: number, rung: number, standIn = at): Promise<Picture | null> {

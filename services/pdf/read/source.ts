@@ -1,10 +1,10 @@
 // Reads a PDF by ranges, so that its size does not matter.
 import { PDFDict, type PDFObject, PDFRef } from "pdf-lib";
 
-import { Refusal } from "@/core/jobs";
 import type { FileStore } from "@/types/files";
 
 import { Parser, Unsound } from "./parser";
+import { fileSize } from "../../storage";
 
 /** Holds most objects, and often their neighbours too. */
 const WINDOW_BYTES = 4096;
@@ -34,8 +34,7 @@ export class StoredStream {
 export type Stored = PDFObject | StoredStream;
 
 export async function openSource(files: FileStore, path: string, pace: Source["pace"]) {
-  const size = await files.size(path);
-  if (size === null) throw new Refusal("errors.missingFile");
+  const size = await fileSize(files, path);
   const windows: { start: number; bytes: Uint8Array }[] = [];
 
   const source: Source = {
