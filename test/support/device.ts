@@ -7,6 +7,7 @@ import path from "node:path";
 import { startUp } from "@/services/startup";
 
 import { nodeEngine } from "./engine";
+import { createRun } from "./run";
 import { nodeFiles, nodeImages, nodeSql, picked } from "./storage";
 
 const cleanUps = [];
@@ -37,7 +38,6 @@ export function testDevice() {
   fs.mkdirSync(root);
   const [sql, files, engine] = [nodeSql(), nodeFiles(root), nodeEngine(root)];
   cleanUps.push(() => {
-    engine.start = () => Promise.reject(new Error("The test is over"));
     engine.kill();
     fs.rmSync(home, { recursive: true, force: true });
   });
@@ -108,5 +108,20 @@ export function testDevice() {
   };
 }
 
-/** Starts the app's services. Call it again with `ctx.device` to restart on the same storage. */
-export const startApp = (device = testDevice()) => startUp(device);
+const runs = new WeakMap();
+
+/** Starts the app's services. */
+export async function startApp(device = testDevice()) {
+  const run = createRun(device);
+  cleanUps.push(run.cutOff);
+  const ctx = await startUp(run.device);
+  runs.set(ctx, { device, end: run.end });
+  return ctx;
+}
+
+/** Kills the app wherever its work has got to, and starts it again on the same storage. */
+export async function restartApp(ctx) {
+  const { device, end } = runs.get(ctx);
+  await end();
+  return startApp(device);
+}

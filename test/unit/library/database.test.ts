@@ -1,7 +1,7 @@
 import { openDatabase } from "@/services/database";
 import { MIGRATIONS } from "@/services/database/migrations";
 import { changeSettings, getSettings } from "@/services/settings";
-import { startApp } from "@/test/support/device";
+import { restartApp, startApp } from "@/test/support/device";
 
 test("a migration that fails midway leaves the old library whole", async () => {
   const ctx = await startApp();
@@ -12,7 +12,7 @@ test("a migration that fails midway leaves the old library whole", async () => {
     code: "SQLITE_ERROR",
   });
 
-  const again = await startApp(ctx.device);
+  const again = await restartApp(ctx);
   expect(getSettings(again).theme).toBe("dark");
   expect(await again.db.all("SELECT * FROM pages")).toHaveLength(0);
 });
@@ -25,7 +25,7 @@ test("a write made during another's transaction is not rolled back with it", asy
   });
   await Promise.allSettled([failing, changeSettings(ctx, { footerLink: false })]);
 
-  expect(getSettings(await startApp(ctx.device)).footerLink).toBe(false);
+  expect(getSettings(await restartApp(ctx)).footerLink).toBe(false);
 });
 
 test("listeners hear of the tables in a commit, and nothing of a rollback", async () => {

@@ -4,7 +4,7 @@ import Sqlite from "better-sqlite3";
 
 import { sayError } from "@/services/language";
 import { deleteAllDocuments, deleteDocuments } from "@/services/library";
-import { startApp, testDevice } from "@/test/support/device";
+import { restartApp, startApp, testDevice } from "@/test/support/device";
 import { describeLibrary, fillLibrary, share } from "@/test/support/library";
 import { nodeSql } from "@/test/support/storage";
 
@@ -13,7 +13,7 @@ async function libraryOnDisk() {
   const device = testDevice();
   const file = `${device.root}.db`;
   const ctx = await startApp({ ...device, openDatabase: async () => nodeSql(new Sqlite(file)) });
-  return { ctx, file, ...(await fillLibrary(ctx)) };
+  return { ctx, device, file, ...(await fillLibrary(ctx)) };
 }
 
 test("Delete and Delete all leave no file, shared copy, row, index entry or trace of text", async () => {
@@ -47,7 +47,7 @@ test("Delete and Delete all leave no file, shared copy, row, index entry or trac
 });
 
 test("a newer or damaged database is refused with the cause, and nothing is touched", async () => {
-  const { ctx, file } = await libraryOnDisk();
+  const { ctx, device, file } = await libraryOnDisk();
   await ctx.files.write("scratch/unfinished", new Uint8Array(1));
   const files = await ctx.files.list(".");
   const sound = fs.readFileSync(file);
@@ -60,8 +60,8 @@ test("a newer or damaged database is refused with the cause, and nothing is touc
     [sound.subarray(0, 10_000), "is damaged"],
   ]) {
     fs.writeFileSync(file, bytes);
-    expect(await startApp(ctx.device).catch(sayError)).toContain(cause);
+    expect(await restartApp(ctx).catch(sayError)).toContain(cause);
     expect(fs.readFileSync(file).equals(bytes)).toBe(true);
-    expect(await ctx.files.list(".")).toEqual(files);
+    expect(await device.files.list(".")).toEqual(files);
   }
 });

@@ -18,7 +18,7 @@ import { extractPages, mergeDocuments, rearrangeDocument, warningsFor } from "@/
 import { searchDocument } from "@/services/search";
 import { changeSettings } from "@/services/settings";
 import { readPageText, writePageText } from "@/services/text";
-import { sample, startApp } from "@/test/support/device";
+import { restartApp, sample } from "@/test/support/device";
 import { lookAtPdf } from "@/test/support/numbered";
 import { pdfFaults, pdfInfo, pdfPixels, pdfText } from "@/test/support/readers";
 import { saveChoices, startScanner } from "@/test/support/scan";
@@ -190,10 +190,10 @@ test("pages on their way into a document outlive a restart, but not the document
   await addShot(ctx, photo(2), { documentId: id });
   await finishedPages(ctx, id);
 
-  const restarted = await startApp(device);
+  const restarted = await restartApp(ctx);
   expect(await finishedPages(restarted, id)).toHaveLength(1);
   const dropped = new Promise((resolve) => draftStore(restarted).subscribe(resolve));
   await deleteDocuments(restarted, [id]);
   await dropped;
-  expect(await ctx.files.list("draft")).toEqual([]);
+  expect(await device.files.list("draft")).toEqual([]);
 });

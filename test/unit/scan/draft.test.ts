@@ -13,7 +13,7 @@ import {
   rotatePage,
   saveDraft,
 } from "@/services/draft";
-import { startApp } from "@/test/support/device";
+import { restartApp } from "@/test/support/device";
 import { numbersIn } from "@/test/support/numbered";
 import { holdBack, saveChoices, startScanner } from "@/test/support/scan";
 
@@ -46,13 +46,12 @@ test("an empty photo and a file that is no photo are named and skipped", async (
 });
 
 test("the shutter does not wait for processing, and a restart finds every shot", async () => {
-  const { ctx, device, photo, fileOf } = await startScanner();
-  const images = { ...device.images };
-  holdBack(device.images, "redraw");
+  const { ctx, photo, fileOf } = await startScanner();
+  holdBack(ctx.device.images, "redraw");
   for (const number of [1, 2, 3]) await addShot(ctx, photo(number));
   await addShot(ctx, photo(4), { slot: idsOf(ctx)[1] });
 
-  const restarted = await startApp({ ...device, images });
+  const restarted = await restartApp(ctx);
   expect(numbersIn(fileOf(await save(restarted)))).toEqual([1, 4, 3]);
 });
 

@@ -13,7 +13,7 @@ import {
   whenRead,
 } from "@/services/ocr";
 import { correctPage, plainPage } from "@/services/text";
-import { recognised, startApp } from "@/test/support/device";
+import { recognised, restartApp, startApp } from "@/test/support/device";
 
 let ctx;
 /** The recogniser's calls for whole pages, which wait until the test answers them. */
@@ -54,8 +54,7 @@ async function outcome(id) {
 }
 
 async function restart() {
-  ctx.device.engine.kill();
-  ctx = await startApp(ctx.device);
+  ctx = await restartApp(ctx);
 }
 
 test("a sound layer needs no OCR and earns no badge", async () => {
