@@ -1,5 +1,6 @@
 // Sound keys: the consonants of a word, in classes so broad that a Devanagari word and its Latin
-// spellings share one key. A key only gathers candidates; spellings.ts judges them.
+// spellings share one key. A key only gathers candidates; match.ts judges them.
+import { writeOut } from "./initials";
 
 /** य, व and ह are left out: Latin spellings blur them with vowels and with aspiration. */
 const CLASSES = {
@@ -79,7 +80,7 @@ export function keysOfSpelling(spelling: string): string[] {
       )
       .filter(({ leaps }) => leaps <= MAX_LEAPS);
   }
-  return [...new Set(starts.map(({ key }) => undouble(key)))];
+  return [...new Set([...starts.map(({ key }) => undouble(key)), keyOfWord(writeOut(spelling))])];
 }
 
 /** Whether a folded term could spell a word. The longest Marathi compounds take about 30 letters. */

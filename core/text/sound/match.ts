@@ -1,11 +1,12 @@
 // Judges whether a Latin spelling can be a Devanagari word, by the cheapest way to line them up.
+import { writesOut } from "./initials";
 import { ANUSVARA, CONSONANTS, DIPHTHONGS, INHERENT, LAST_ANUSVARA, VOWELS } from "./spellings";
 
 const COST = {
   loose: 2,
-  /** A letter typed twice. */
-  doubled: 1,
-  /** An "a" inside a conjunct, a glide, an "h" or the silent "e" of English. */
+  /** A letter typed twice, or the "e" that ends "file" and "office". */
+  silent: 1,
+  /** An "a" or "e" inside a conjunct, a glide or an "h". */
   softExtra: 3,
   /** Any other letter too many, or a sound left out. */
   slip: 4,
@@ -40,8 +41,11 @@ const spoken = (word: string) =>
     .replace(/[क-ह](?![\u093e-\u094d])/g, "$&a")
     .replace(/\u0902$/, "n");
 
+const SILENT_E = /^[aiou][^aeiou]es?$/;
+
 function extraCost(spelling: string, at: number): number {
-  if (spelling[at] === spelling[at + 1] && !"eo".includes(spelling[at])) return COST.doubled;
+  if (spelling[at] === spelling[at + 1] && !"eo".includes(spelling[at])) return COST.silent;
+  if (SILENT_E.test(spelling.slice(Math.max(0, at - 2)))) return COST.silent;
   return "aehy".includes(spelling[at]) ? COST.softExtra : COST.slip;
 }
 
@@ -69,5 +73,5 @@ export function soundsLike(spelling: string, word: string): boolean {
     );
   }
 
-  return restFits(0, 0, allowedCost(spelling));
+  return writesOut(spelling, word) || restFits(0, 0, allowedCost(spelling));
 }

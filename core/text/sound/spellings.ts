@@ -7,6 +7,8 @@ export const CONSONANTS: Record<string, string> = {
   क्स: "ks x cs cks | cc xc xs kes ques",
   ग्ज: "gj gz x gs | xh",
   व्ह: "vh v wh w | bh",
+  // The end of पेन्शन and स्टेशन, with its unwritten vowel.
+  शaन: "| tion sion ssion",
   क: "k c q ck | kh ch que",
   ख: "kh | k",
   ग: "g | gh gue",
@@ -64,7 +66,7 @@ export const VOWELS = Object.fromEntries(
   Object.entries(VOWEL_FORMS).flatMap(([forms, ways]) => [...forms].map((form) => [form, ways])),
 );
 
-/** The long "i" of English, as in फाइल and लायसन्स. */
+/** The long "i" of English, as in फाइल and लायसन्स, and the "gaon" that ends so many places. */
 export const DIPHTHONGS: Record<string, string> = {
   "\u093eइ": "| i y igh",
   "\u093eई": "| i y igh",
@@ -72,6 +74,8 @@ export const DIPHTHONGS: Record<string, string> = {
   आइ: "| i",
   आई: "| i",
   आय: "| i",
+  "\u093eव": "| aon",
+  "\u093e\u0902व": "aon |",
 };
 
 /** The vowel that a consonant carries when it has no sign. */

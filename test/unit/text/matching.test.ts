@@ -49,6 +49,13 @@ test.each([
   ["gyaneshvar", "ज्ञानेश्वर"],
   ["nahi", "नहीं"],
   ["mobile", "मोबाईल"],
+  ["office", "ऑफिस"],
+  ["pension", "पेन्शन"],
+  ["jalgaon", "जळगाव"],
+  ["gaon", "गाँव"],
+  ["GST", "जीएसटी"],
+  ["sbi", "एसबीआई"],
+  ["sbi", "एसबीआय"],
 ])("%s finds %s", async (query, printed) => {
   expect(await finds(query, printed)).toBe(true);
 });
@@ -62,6 +69,7 @@ test.each([
   ["tax OR fee", "tax"],
   ["a", "a"],
   ["ram", "रामनगर"],
+  ["gst", "सीजीएसटी"],
   ["sharma", "सुरमा श्रीमान"],
 ])("%s does not find %s", async (query, printed) => {
   expect(await finds(query, printed)).toBe(false);
