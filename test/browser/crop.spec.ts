@@ -1,8 +1,7 @@
-import { createCanvas, loadImage } from "@napi-rs/canvas";
-
 import { distance } from "@/core/geometry/quads";
 import { photograph } from "@/dev/samples/photo";
 import { flatSheet } from "@/dev/samples/sheet";
+import { near } from "@/test/support/pixels";
 
 import { scannerOf } from "./support/scanner";
 import { expect, test } from "./support/test";
@@ -20,28 +19,20 @@ const DIAGONALS = [
 /** From the middle of a corner's dot to its rim, along each axis. */
 const DOT = 11.5 * Math.SQRT1_2;
 
-/** Where the screen has the crop's own blue. */
-async function bluePoints(page) {
-  const shot = await loadImage(await page.screenshot({ scale: "css" }));
-  const pen = createCanvas(shot.width, shot.height).getContext("2d");
-  pen.drawImage(shot, 0, 0);
-  const pixels = new Uint32Array(pen.getImageData(0, 0, shot.width, shot.height).data.buffer);
-  return [...pixels.keys()]
-    .filter((at) => pixels[at] === 0xffeb6325)
-    .map((at) => ({ x: at % shot.width, y: Math.floor(at / shot.width) }));
-}
+const cropBlue = near([0x25, 0x63, 0xeb], 0);
 
-async function shownCorners(page) {
-  await expect.poll(async () => (await bluePoints(page)).length).toBeGreaterThan(500);
-  const points = await bluePoints(page);
+async function shownCorners(app) {
+  const bluePoints = async () => (await app.pixels()).where(cropBlue);
+  await expect.poll(async () => (await bluePoints()).length).toBeGreaterThan(500);
+  const points = await bluePoints();
   return DIAGONALS.map(([dx, dy]) => {
     const far = points.reduce((a, b) => (dx * (b.x - a.x) + dy * (b.y - a.y) > 0 ? b : a));
     return { x: far.x - dx * DOT, y: far.y - dy * DOT };
   });
 }
 
-const expectCorner = (page, corner, at) =>
-  expect.poll(async () => distance((await shownCorners(page))[corner], at)).toBeLessThan(8);
+const expectCorner = (app, corner, at) =>
+  expect.poll(async () => distance((await shownCorners(app))[corner], at)).toBeLessThan(8);
 
 async function drag(page, from, to, whileHeld = async () => {}) {
   await page.mouse.move(from.x, from.y);
@@ -52,8 +43,7 @@ async function drag(page, from, to, whileHeld = async () => {}) {
 }
 
 test("a crop is corrected by dragging and by buttons", async ({ app, page }) => {
-  const { capture, settle, inDialog } = scannerOf(app, page);
-  const radio = (name) => page.getByRole("radio", { name, exact: true });
+  const { capture, settle } = scannerOf(app, page);
   const picture = app.button("Page 1").locator("img").last();
   const expectProportions = (wanted) =>
     expect
@@ -65,8 +55,8 @@ test("a crop is corrected by dragging and by buttons", async ({ app, page }) => 
   await settle();
   await app.tap("Options: Page 1");
   await app.tap("Crop");
-  await expect(radio("Auto")).toBeChecked();
-  const [topLeft, topRight, bottomRight, bottomLeft] = await shownCorners(page);
+  await expect(app.radio("Auto")).toBeChecked();
+  const [topLeft, topRight, bottomRight, bottomLeft] = await shownCorners(app);
   await app.expectAccessible();
 
   await test.step("a corner follows the finger, under a loupe", async () => {
@@ -76,29 +66,29 @@ test("a crop is corrected by dragging and by buttons", async ({ app, page }) => 
     const bare = await abovePhoto();
     const showsLoupe = async () => !bare.equals(await abovePhoto());
     await drag(page, topLeft, to, () => expect.poll(showsLoupe).toBe(true));
-    await expectCorner(page, 0, to);
-    expect(await showsLoupe()).toBe(false);
-    await expect(radio("Auto")).not.toBeChecked();
-    await radio("Auto").click();
-    await expectCorner(page, 0, topLeft);
+    await expectCorner(app, 0, to);
+    await expect.poll(showsLoupe).toBe(false);
+    await expect(app.radio("Auto")).not.toBeChecked();
+    await app.choose("Auto");
+    await expectCorner(app, 0, topLeft);
   });
 
   await test.step("a corner cannot cross to the other side", async () => {
     await drag(page, topLeft, { x: bottomRight.x + 30, y: bottomRight.y + 30 });
-    await expect(radio("Auto")).not.toBeChecked();
-    await expectCorner(page, 2, bottomRight);
-    await radio("Auto").click();
+    await expect(app.radio("Auto")).not.toBeChecked();
+    await expectCorner(app, 2, bottomRight);
+    await app.choose("Auto");
   });
 
   await test.step("the arrows move the chosen corner", async () => {
     await app.tap("The arrows move: Top left corner");
-    await radio("Top right corner").click();
+    await app.choose("Top right corner");
     await app.button("Move down").click({ clickCount: 6 });
-    await expectCorner(page, 1, { x: topRight.x, y: topRight.y + 18 });
+    await expectCorner(app, 1, { x: topRight.x, y: topRight.y + 18 });
     await app.tap("Back");
-    await inDialog("Cancel").click();
-    await radio("Auto").click();
-    await expectCorner(page, 1, topRight);
+    await app.answer("Cancel");
+    await app.choose("Auto");
+    await expectCorner(app, 1, topRight);
   });
 
   await test.step("a side dragged halfway up leaves half the page", async () => {
@@ -114,8 +104,8 @@ test("a crop is corrected by dragging and by buttons", async ({ app, page }) => 
     await app.tap("Page 1");
     for (const leave of ["Cancel", "Apply"]) {
       await app.tap("Crop");
-      await expect(radio("Whole photo")).not.toBeChecked();
-      await radio("Whole photo").click();
+      await expect(app.radio("Whole photo")).not.toBeChecked();
+      await app.choose("Whole photo");
       await app.tap(leave);
     }
     await expect(page.getByRole("heading", { name: "Smart Edit" })).toBeVisible();

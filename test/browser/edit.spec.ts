@@ -1,15 +1,13 @@
 // Smart Edit with real touches, judged on the screen's pixels and on the shared PDF.
-import fs from "node:fs";
-
 import { slideFingers } from "@/bench/support/fingers";
 import { A4 } from "@/constants/limits";
 import { carryRect, wholeOf } from "@/core/geometry/rects";
 import { PAPERS, PLACES, shoot } from "@/test/support/papers";
-import { black, blue, near, pixelsOf, red, white } from "@/test/support/pixels";
+import { black, blue, near, red, white } from "@/test/support/pixels";
 import { pdfPixels } from "@/test/support/readers";
 
 import { scannerOf } from "./support/scanner";
-import { expect, test } from "./support/test";
+import { expect, onDisk, test } from "./support/test";
 
 test.use({ hasTouch: true });
 
@@ -19,8 +17,7 @@ const around = (x, y) => ({ x: x - 6, y: y - 6, w: 12, h: 12 });
 
 /** Opens the first of some photos of a form. Places are then given in the form's own points. */
 async function openEditor(page, app, pages) {
-  const photo = test.info().outputPath("form.jpg");
-  fs.writeFileSync(photo, shoot(PAPERS.form));
+  const photo = onDisk("form.jpg", shoot(PAPERS.form));
   await app.step({ do: "settings", changes: { footerLink: false, reduceMotion: true } });
   await app.step({ do: "draft", photo, pages });
   await app.openTab("Scan");
@@ -34,7 +31,6 @@ async function openEditor(page, app, pages) {
   }
   const wayOf = (points) => Promise.all(points.map(([x, y]) => onScreen({ x, y })));
   return {
-    choose: (name) => page.getByRole("radio", { name, exact: true }).click(),
     slide: async (...ways) => slideFingers(page, ...(await Promise.all(ways.map(wayOf)))),
     async touch(...point) {
       const [{ x, y }] = await wayOf([point]);
@@ -44,7 +40,7 @@ async function openEditor(page, app, pages) {
       expect
         .poll(async () => {
           const place = await onScreen(box);
-          return (await pixelsOf(await page.screenshot({ scale: "css" }))).share(passes, place);
+          return (await app.pixels()).share(passes, place);
         })
         .toBeGreaterThan(0.95),
   };
@@ -57,11 +53,11 @@ async function saveAndShare(page, app) {
 }
 
 test("erasing, painting and picking colours reach the shared PDF", async ({ page, app }) => {
-  const { choose, slide, touch, expectAll } = await openEditor(page, app, 1);
+  const { slide, touch, expectAll } = await openEditor(page, app, 1);
   await expectAll(black, around(135, 545));
   await app.expectAccessible();
 
-  await choose("Eraser");
+  await app.choose("Eraser");
   await slide([
     [40, 545],
     [220, 545],
@@ -71,8 +67,8 @@ test("erasing, painting and picking colours reach the shared PDF", async ({ page
   await expectAll(black, around(135, 545));
   await app.tap("Redo");
 
-  await choose("Colour");
-  await choose("Red");
+  await app.choose("Colour");
+  await app.choose("Red");
   await touch(100, 750);
   await app.tap("Pick a colour from the page");
   await touch(500, 400);
@@ -81,7 +77,7 @@ test("erasing, painting and picking colours reach the shared PDF", async ({ page
   await expectAll(tint, around(200, 750));
   await app.expectAccessible();
 
-  await choose("Red");
+  await app.choose("Red");
   await app.tap("Choose any colour");
   const hue = page.getByLabel("Hue");
   await hue.tap({ position: { x: (await hue.boundingBox()).width * 0.64, y: 20 } });
@@ -113,8 +109,8 @@ test("erasing, painting and picking colours reach the shared PDF", async ({ page
 });
 
 test("filters go on one page or all, and only Apply keeps them", async ({ page, app }) => {
-  const { choose, expectAll } = await openEditor(page, app, 2);
-  await choose("Black & White");
+  const { expectAll } = await openEditor(page, app, 2);
+  await app.choose("Black & White");
   await expectAll(white, IN_BOX);
   const { x, y, width } = await page.getByRole("slider", { name: "Threshold" }).boundingBox();
   await slideFingers(
@@ -129,14 +125,14 @@ test("filters go on one page or all, and only Apply keeps them", async ({ page, 
 
   await app.tap("Page 1");
   await expectAll(tint, IN_BOX);
-  await choose("Original");
+  await app.choose("Original");
   await app.tap("Cancel");
 
   await app.tap("Page 1");
   await expectAll(tint, IN_BOX);
-  await choose("Greyscale");
+  await app.choose("Greyscale");
   await app.tap("Apply this filter to all pages");
-  await choose("Enhance");
+  await app.choose("Enhance");
   await app.tap("Next page");
   await app.tap("Crop");
   await app.tap("Cancel");

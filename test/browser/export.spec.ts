@@ -8,7 +8,7 @@ import { numberedPhoto, numbersIn } from "@/test/support/numbered";
 import { signedPdf } from "@/test/support/rawPdf";
 import { pdfFaults, pdfInfo, pdfPixels, pdfText } from "@/test/support/readers";
 
-import { expect, samplePath, test } from "./support/test";
+import { expect, onDisk, samplePath, test } from "./support/test";
 
 test.use({ contextOptions: { reducedMotion: "reduce" } });
 
@@ -17,14 +17,8 @@ async function openSheet(page, name, action) {
   await page.getByRole("dialog").getByText(action, { exact: true }).click();
 }
 
-const choose = (page, name) => page.getByRole("radio", { name, exact: true }).click();
 const type = (page, name, text) => page.getByRole("textbox", { name }).fill(text);
 const dark = (pixel) => Math.max(...pixel) < 160;
-
-function onDisk(name, bytes) {
-  fs.writeFileSync(test.info().outputPath(name), bytes);
-  return test.info().outputPath(name);
-}
 
 /** A scan of one line, which is quick to read. */
 async function slipSaying(text) {
@@ -63,8 +57,8 @@ test("a scan is shared whole, as some pages without the footer, and as JPEGs", a
   expect(numbersIn(file)).toEqual([2]);
 
   await openSheet(page, "Bills", "Share");
-  await choose(page, "JPEG pictures");
-  await choose(page, "100 KB");
+  await app.choose("JPEG pictures");
+  await app.choose("100 KB");
   await app.tap("Fit and preview");
   await app.tap("Next page");
   await expect(page.getByRole("img", { name: "Page 2 of 2" })).toBeVisible();
@@ -78,7 +72,7 @@ test("an import that cannot fit a typed limit is offered its smallest size, to l
 }) => {
   await app.step({ do: "import", file: samplePath("Scanned notice.pdf"), ocr: false });
   await openSheet(page, "Scanned notice", "Export");
-  await choose(page, "Other");
+  await app.choose("Other");
   await type(page, "Largest size", "2");
   await app.tap("Fit and preview");
   await expect(page.getByRole("alert")).toHaveText("Add KB or MB after the number");

@@ -8,13 +8,10 @@ const OFFICE = samplePath("Office papers.pdf");
 
 const rows = (page) => page.getByRole("link");
 const row = (page, name) => rows(page).filter({ has: page.getByText(name, { exact: true }) });
-const answer = (page, name) =>
-  page.getByRole("dialog").getByRole("button", { name, exact: true }).click();
-const pick = (page, name) => page.getByRole("radio", { name }).click();
 
-async function fromMenu(page, name, item) {
-  await page.getByRole("button", { name: `Options for ${name}`, exact: true }).click();
-  await answer(page, item);
+async function fromMenu(app, name, item) {
+  await app.tap(`Options for ${name}`);
+  await app.answer(item);
 }
 
 /** The list reuses its views, so only their places on the screen tell the order. */
@@ -75,32 +72,32 @@ test("a PDF is imported, renamed, copied, sorted, shared and deleted", async ({ 
 
   await row(page, "Office papers").click({ delay: 900 });
   await app.expectAccessible();
-  await answer(page, "Duplicate");
+  await app.answer("Duplicate");
 
-  await fromMenu(page, "Office papers (2)", "Rename");
+  await fromMenu(app, "Office papers (2)", "Rename");
   await expect(page.getByRole("textbox", { name: "Name" })).toBeFocused();
   await page.keyboard.insertText("12:30");
   await expect(page.getByText("A name can't contain :")).toBeVisible();
   await expect(app.button("Save")).toBeDisabled();
-  await answer(page, "Sample Stationery Mart");
-  await answer(page, "Save");
+  await app.answer("Sample Stationery Mart");
+  await app.answer("Save");
   await expect.poll(() => namesInOrder(page)).toEqual(["Sample Stationery Mart", "Office papers"]);
 
   await app.tap("By date");
-  await pick(page, "Name");
+  await app.choose(/^Name/);
   await expect.poll(() => namesInOrder(page)).toEqual(["Office papers", "Sample Stationery Mart"]);
 
-  await fromMenu(page, "Office papers", "Delete");
-  await answer(page, "Cancel");
-  await fromMenu(page, "Office papers", "Details");
+  await fromMenu(app, "Office papers", "Delete");
+  await app.answer("Cancel");
+  await fromMenu(app, "Office papers", "Details");
   await expect(page.getByText("Imported • 3 pages")).toBeVisible();
   await app.expectAccessible();
-  await answer(page, "Delete");
-  await answer(page, "Delete");
+  await app.answer("Delete");
+  await app.answer("Delete");
   await expect(rows(page)).toHaveText([/Sample Stationery Mart.*OCR$/], { timeout: 120_000 });
 
-  await fromMenu(page, "Sample Stationery Mart", "Share");
-  const { name } = await app.sentBy(() => answer(page, "Share"));
+  await fromMenu(app, "Sample Stationery Mart", "Share");
+  const { name } = await app.sentBy(() => app.answer("Share"));
   expect(name).toBe("Sample Stationery Mart.pdf");
 
   await page.getByRole("searchbox").fill("Office papers");
@@ -157,38 +154,38 @@ test("documents are starred, filed, merged and deleted together", async ({
   }
   await app.tap("Show as a grid");
 
-  await fromMenu(page, "Cover", "Add to favourites");
-  await pick(page, "Favourites");
+  await fromMenu(app, "Cover", "Add to favourites");
+  await app.choose("Favourites");
   await expect(rows(page)).toHaveText([/Cover/]);
   await page.keyboard.press("Escape");
 
-  await fromMenu(page, "Cover", "Select");
+  await fromMenu(app, "Cover", "Select");
   await expect(app.button("Merge")).toBeDisabled();
   await tick("Report");
   await app.expectAccessible();
   await app.tap("Merge");
   await expect(row(page, "Cover - merged")).not.toContainText("Reading");
-  await fromMenu(page, "Cover - merged", "Select");
+  await fromMenu(app, "Cover - merged", "Select");
   await app.tap("Share");
-  const pages = pdfText((await app.sentBy(() => answer(page, "Share"))).file);
+  const pages = pdfText((await app.sentBy(() => app.answer("Share"))).file);
   expect(pages).toHaveLength(3);
   expect(pages[0]).toContain("Dear madam");
 
   await tick("Report");
   await app.tap("Move");
   await page.getByRole("textbox", { name: "Name" }).fill("Bills");
-  await answer(page, "Save");
-  await pick(page, "Bills");
+  await app.answer("Save");
+  await app.choose("Bills");
   await expect(rows(page)).toHaveCount(2);
-  await fromMenu(page, "Bills", "Delete folder");
-  await answer(page, "Delete");
+  await fromMenu(app, "Bills", "Delete folder");
+  await app.answer("Delete");
   await expect(rows(page)).toHaveCount(3);
 
-  await fromMenu(page, "Cover", "Select");
+  await fromMenu(app, "Cover", "Select");
   await app.tap("Select all");
   await app.tap("Delete");
   await expect(page.getByText("Delete 3 documents?")).toBeVisible();
-  await answer(page, "Delete");
+  await app.answer("Delete");
   await expect(page.getByText("No documents yet")).toBeVisible();
 });
 

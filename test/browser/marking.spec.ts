@@ -16,7 +16,7 @@ const blue = ([r, , b]) => b - r > 60;
 let viewer;
 
 test.beforeEach(async ({ app, page }) => {
-  viewer = viewerOf(page);
+  viewer = viewerOf(app, page);
   await app.step({ do: "import", file: PAPERS, ocr: false });
   await viewer.open();
 });
@@ -81,7 +81,7 @@ test("a note is typed, moved and edited, and exports as the screen shows it", as
   await viewer.drag({ x: 90, y: 615 }, { x: 90, y: 750 });
   await viewer.tap({ x: 90, y: 750 });
   await page.getByRole("textbox").fill("प्रार्थना मंजूर\nApproved");
-  await page.getByRole("radio", { name: "Red" }).click();
+  await app.choose("Red");
   await app.tap("More: Size");
   await app.tap("Cancel");
   await expect(page.getByText("Discard what you typed?")).toBeVisible();

@@ -8,7 +8,7 @@ test("a pile of bills is saved apart, merged, rearranged and extracted from", as
   app,
   page,
 }) => {
-  const { capture, inDialog, share, shoot, skipOcr } = scannerOf(app, page);
+  const { capture, share, shoot, skipOcr } = scannerOf(app, page);
   async function manage(name) {
     await app.tap(`Options for ${name}`);
     await app.tap("Manage pages");
@@ -23,7 +23,7 @@ test("a pile of bills is saved apart, merged, rearranged and extracted from", as
   await page.getByLabel("Name", { exact: true }).fill("Bill");
   await page.getByRole("switch", { name: "One document per page" }).click();
   await skipOcr();
-  await inDialog("Save").dblclick();
+  await app.inDialog("Save").dblclick();
   await app.button("Options for Bill").click({ timeout: 180_000 });
   await app.tap("Select");
   await page.getByText("Bill (2)", { exact: true }).click();
@@ -34,7 +34,7 @@ test("a pile of bills is saved apart, merged, rearranged and extracted from", as
   await manage("Bill - merged");
   await app.tap("Delete: Page 2");
   await app.tap("Back");
-  await inDialog("Cancel").click();
+  await app.answer("Cancel");
   await app.tap("Add pages");
   await shoot(4);
   await app.tap("Done");
@@ -42,7 +42,7 @@ test("a pile of bills is saved apart, merged, rearranged and extracted from", as
   await choose("Retake", 1);
   await shoot(5);
   await choose("Smart Edit", 3);
-  await page.getByRole("radio", { name: "Greyscale" }).click();
+  await app.choose("Greyscale");
   await app.tap("Apply");
   await page.getByRole("checkbox", { name: "Page 3" }).click();
   await app.tap("Rotate");

@@ -119,7 +119,7 @@ test("a scan outlives a restart, and is saved as it was arranged, named and date
   app,
   page,
 }) => {
-  const { capture, drag, inDialog, save, settle, share, shoot, skipOcr } = scannerOf(app, page);
+  const { capture, drag, save, settle, share, shoot, skipOcr } = scannerOf(app, page);
   await capture(1, 2, 3, 6, 5);
   await page.reload();
   await app.tap("Continue");
@@ -140,12 +140,12 @@ test("a scan outlives a restart, and is saved as it was arranged, named and date
     const name = page.getByLabel("Name", { exact: true });
     await name.fill("fax 7: पावती");
     await expect(page.getByText("A name can't contain :")).toBeVisible();
-    await expect(inDialog("Save")).toBeDisabled();
+    await expect(app.inDialog("Save")).toBeDisabled();
     await name.fill(" fax 7 पावती ");
     await page.getByText("Date and time").click();
     await page.getByTestId("btn-month").click();
-    await inDialog("February").click();
-    await inDialog("14").click();
+    await app.answer("February");
+    await app.answer("14");
     await app.expectAccessible();
     await app.tap("Done");
     await skipOcr();
@@ -161,7 +161,7 @@ test("a scan outlives a restart, and is saved as it was arranged, named and date
 test("an ID card's front and back come out at true size on one page", async ({ app, page }) => {
   const { save, share, shoot, skipOcr } = scannerOf(app, page);
   await app.openTab("Scan");
-  await page.getByRole("radio", { name: "ID card" }).click();
+  await app.choose("ID card");
   await shoot(photoOf(CARD_FRONT));
   await expect(page.getByText("Now the back of the card")).toBeVisible();
   await shoot(photoOf(CARD_BACK));

@@ -50,7 +50,7 @@ test("the name pattern, theme, motion and language apply at once and outlast a r
   await reduce.click();
   await expect(reduce).not.toBeChecked();
 
-  await page.getByRole("radio", { name: "Dark" }).click();
+  await app.choose("Dark");
   await app.tap(/^About/);
   await app.tap("Licences");
   await app.expectAccessible();
@@ -59,7 +59,7 @@ test("the name pattern, theme, motion and language apply at once and outlast a r
   await app.tap("Close");
   await app.tap("Back");
   await app.tap(/App language/);
-  await page.getByRole("radio", { name: "हिंदी" }).click();
+  await app.choose("हिंदी");
   await app.openTab("सेटिंग");
 
   await page.reload();

@@ -1,8 +1,6 @@
 // Real OCR of the sample photos, from the first tap to the text that leaves the app.
 import { readFileSync } from "node:fs";
 
-import { createCanvas, loadImage } from "@napi-rs/canvas";
-
 import { pdfText } from "../support/readers";
 import { expect, samplePath, test } from "./support/test";
 
@@ -66,18 +64,12 @@ test("acceptance 6: Search inside a PDF", async ({ page, app }) => {
 
   const { hits } = await app.step({ do: "find", query: "INVOICE" });
   await expect(async () => {
-    const picture = await loadImage(await page.screenshot({ scale: "css" }));
-    const pen = createCanvas(picture.width, picture.height).getContext("2d");
-    pen.drawImage(picture, 0, 0);
-    const shown = await sheet.boundingBox();
+    const [pixels, shown] = [await app.pixels(), await sheet.boundingBox()];
     for (const { rects } of hits) {
       const [x, y, w, h] = rects[0].map((points) => (points * shown.width) / 595);
-      const { data } = pen.getImageData(shown.x + x, shown.y + y, w, h);
-      const mean = (channel) =>
-        data.reduce((sum, value, at) => (at % 4 === channel ? sum + value : sum), 0) /
-        (data.length / 4);
+      const box = { x: shown.x + x, y: shown.y + y, w, h };
       // Yellow and orange both lack blue, which paper and ink have as much of as red.
-      expect(mean(0) - mean(2)).toBeGreaterThan(30);
+      expect(pixels.share(([red, , blue]) => red - blue > 30, box)).toBeGreaterThan(0.7);
     }
   }).toPass({ timeout: 20_000 });
 });

@@ -9,7 +9,7 @@ test.use({ hasTouch: true });
 const orange = ([r, g, b]) => r > 230 && g < 215 && b < 190;
 
 test("reading: zoom, scroll, jump, and come back to the same page", async ({ app, page }) => {
-  const viewer = viewerOf(page);
+  const viewer = viewerOf(app, page);
   await app.step({ do: "import", file: PAPERS, ocr: false });
   await viewer.open();
   await expect(viewer.sheet()).toHaveAccessibleName(/Tax invoice number 4821/);
@@ -72,7 +72,7 @@ test("search boxes each hit, and does not deny words on pages that are unread", 
   app,
   page,
 }) => {
-  const viewer = viewerOf(page);
+  const viewer = viewerOf(app, page);
   await app.step({ do: "import", file: PAPERS, ocr: false });
   await page.getByRole("searchbox").fill("invoice");
   await page.getByText("number 4821").waitFor();

@@ -26,5 +26,16 @@ export async function pixelsOf(bytes, across) {
       found += passes([data[at], data[at + 1], data[at + 2]]) ? 1 : 0;
     return (4 * found) / data.length;
   }
-  return { width: picture.width, height: picture.height, share };
+
+  /** The places of the pixels that pass the test. */
+  function where(passes) {
+    const { data, width } = pen.getImageData(0, 0, picture.width, picture.height);
+    const places = [];
+    for (let at = 0; at < data.length / 4; at++) {
+      if (passes(data.subarray(4 * at, 4 * at + 3)))
+        places.push({ x: (at % width) / scale, y: Math.floor(at / width) / scale });
+    }
+    return places;
+  }
+  return { width: picture.width, height: picture.height, share, where };
 }

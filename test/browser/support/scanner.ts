@@ -4,7 +4,6 @@ import { numberedPhoto } from "@/test/support/numbered";
 import { expect } from "./test";
 
 export function scannerOf(app, page) {
-  const inDialog = (name) => page.getByRole("dialog").getByRole("button", { name, exact: true });
   const settle = () => expect(page.getByRole("progressbar")).toHaveCount(0, { timeout: 180_000 });
 
   /** Holds each JPEG, or each numbered page, before the camera in place of its samples. */
@@ -25,7 +24,6 @@ export function scannerOf(app, page) {
   }
 
   return {
-    inDialog,
     settle,
     shoot,
     async capture(...papers) {
@@ -38,33 +36,32 @@ export function scannerOf(app, page) {
     async save(fillIn = async () => {}) {
       await app.tap("Save");
       await fillIn();
-      await inDialog("Save").click();
+      await app.answer("Save");
       await page.getByRole("toolbar").waitFor({ timeout: 180_000 });
     },
     skipOcr: () => page.getByRole("switch", { name: "Run OCR now" }).click(),
 
     /** From the Viewer. */
     async share() {
-      await page.addLocatorHandler(inDialog("Wait for the text"), (button) => button.click());
+      await page.addLocatorHandler(app.inDialog("Wait for the text"), (button) => button.click());
       await app.tap("Share");
       return app.sentBy(async () => {
-        await inDialog("Share").click();
+        await app.answer("Share");
         await expect(page.getByRole("dialog")).toHaveCount(0, { timeout: 120_000 });
       });
     },
 
     /** Holds one page of the grid, and drops it on another. */
     async drag(from, onto) {
-      const middleOf = async (name) => {
-        const { x, y, width, height } = await page.getByLabel(name, { exact: true }).boundingBox();
-        return [x + width / 2, y + height / 2];
-      };
-      const [start, end] = [await middleOf(from), await middleOf(onto)];
-      await page.mouse.move(...start);
+      const boxOf = (name) => page.getByLabel(name, { exact: true }).boundingBox();
+      const middleOf = ({ x, y, width, height }) => [x + width / 2, y + height / 2];
+      await page.getByLabel(from, { exact: true }).hover();
+      const [start, end] = [await boxOf(from), await boxOf(onto)];
       await page.mouse.down();
-      await page.waitForTimeout(700);
-      await page.mouse.move(...end, { steps: 12 });
-      await page.waitForTimeout(400);
+      // The page grows as it is lifted, and the other then makes room for it.
+      await expect.poll(async () => (await boxOf(from)).width).toBeGreaterThan(1.02 * start.width);
+      await page.mouse.move(...middleOf(end), { steps: 12 });
+      await expect.poll(async () => (await boxOf(onto)).x).not.toBeCloseTo(end.x, -1);
       await page.mouse.up();
     },
   };

@@ -1,15 +1,24 @@
 // Every browser test starts on a fresh install, and fails on an uncaught error or on any request
 // that leaves localhost.
+import fs from "node:fs";
 import path from "node:path";
 
 import AxeBuilder from "@axe-core/playwright";
 import { test as base, expect } from "@playwright/test";
 
 import { connectDriver } from "@/bench/support/driver";
+import { pixelsOf } from "@/test/support/pixels";
 
 export { expect };
 
 export const samplePath = (name) => path.resolve("dev/public/samples", name);
+
+/** Writes a file that lasts as long as the test, and gives its path. */
+export function onDisk(name, bytes) {
+  const file = base.info().outputPath(name);
+  fs.writeFileSync(file, bytes);
+  return file;
+}
 
 function staysHere(url) {
   const { protocol, hostname } = new URL(url);
@@ -18,10 +27,17 @@ function staysHere(url) {
 
 function helpersFor(page, run, info) {
   const button = (name) => page.getByRole("button", { name, exact: true });
+  const inDialog = (name) => page.getByRole("dialog").getByRole("button", { name, exact: true });
+  const radio = (name) => page.getByRole("radio", { name, exact: true });
   let downloads = 0;
   return {
     button,
     tap: (name) => button(name).click(),
+    inDialog,
+    answer: (name) => inDialog(name).click(),
+    radio,
+    choose: (name) => radio(name).click(),
+    pixels: async () => pixelsOf(await page.screenshot({ scale: "css" })),
     openTab: (name) => page.getByRole("tab", { name }).click(),
 
     /** Runs one of bench/steps/, to set up what the test is not about. */

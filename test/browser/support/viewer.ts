@@ -1,8 +1,6 @@
 // Opens a sample in the Viewer, and touches and looks at its pages by their own points.
 import { execFileSync } from "node:child_process";
 
-import { createCanvas, loadImage } from "@napi-rs/canvas";
-
 import { slideFingers } from "@/bench/support/fingers";
 import { A4 } from "@/constants/limits";
 
@@ -18,7 +16,7 @@ export function wordBox(word, file = PAPERS) {
   return { x, y, w: right - x, h: bottom - y };
 }
 
-export function viewerOf(page) {
+export function viewerOf(app, page) {
   const sheet = (number = 1) => page.getByRole("img", { name: new RegExp(`^Page ${number}\\.`) });
 
   async function allOnScreen(points) {
@@ -49,14 +47,7 @@ export function viewerOf(page) {
         { x, y },
         { x: x + w, y: y + h },
       ]);
-      const picture = await loadImage(await page.screenshot({ scale: "css" }));
-      const drawing = createCanvas(picture.width, picture.height).getContext("2d");
-      drawing.drawImage(picture, 0, 0);
-      const { data } = drawing.getImageData(
-        ...[from.x, from.y, to.x - from.x, to.y - from.y].map(Math.round),
-      );
-      const pixels = Array.from({ length: data.length / 4 }, (_, at) => data.subarray(4 * at));
-      return pixels.filter(passes).length / pixels.length;
+      return (await app.pixels()).share(passes, { ...from, w: to.x - from.x, h: to.y - from.y });
     },
   };
 }
