@@ -1,11 +1,12 @@
 // `npm run dev`: builds what the browser stand-ins need, then serves the app. PORT moves it.
-import "../scripts/buildEngine";
-
 import { spawn } from "node:child_process";
-import { cpSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import path from "node:path";
 
 import { buildSync } from "esbuild";
+
+import { ENGINE_FILES } from "../scripts/buildEngine";
+import { replaceFile } from "../scripts/replaceFile";
 
 const VENDOR = "dev/public/vendor";
 
@@ -22,9 +23,9 @@ const FROM_PACKAGES = [
 ];
 
 for (const file of FROM_PACKAGES)
-  cpSync(`node_modules/${file}`, `${VENDOR}/${path.basename(file)}`);
-cpSync("assets/engine", `${VENDOR}/engine`, { recursive: true });
-buildSync({
+  replaceFile(`${VENDOR}/${path.basename(file)}`, readFileSync(`node_modules/${file}`));
+for (const [name, contents] of ENGINE_FILES) replaceFile(`${VENDOR}/engine/${name}`, contents);
+const workers = buildSync({
   entryPoints: {
     "vendor/database": "dev/workers/database.ts",
     "vendor/files": "dev/workers/files.ts",
@@ -35,7 +36,9 @@ buildSync({
   outdir: "dev/public",
   bundle: true,
   format: "esm",
+  write: false,
 });
+for (const worker of workers.outputFiles) replaceFile(worker.path, worker.contents);
 
 const port = process.env.PORT ?? "8081";
 console.log(`\nTipan is starting at http://localhost:${port}\n`);

@@ -1,21 +1,11 @@
 // Builds the engine's files into assets/engine/, from where every host takes them.
-import { copyFileSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
+import { readFileSync } from "node:fs";
 
 import { buildSync } from "esbuild";
 
-const OUT = "assets/engine";
+import { replaceFile } from "./replaceFile";
 
-const COPIED = {
-  "pdfium.wasm": "@embedpdf/pdfium/dist/pdfium.wasm",
-  "latin.ttf": "@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf",
-  "devanagari.ttf":
-    "@expo-google-fonts/noto-sans-devanagari/400Regular/NotoSansDevanagari_400Regular.ttf",
-};
-
-mkdirSync(OUT, { recursive: true });
-for (const [name, source] of Object.entries(COPIED)) {
-  copyFileSync(`node_modules/${source}`, `${OUT}/${name}`);
-}
+const packaged = (file: string) => readFileSync(`node_modules/${file}`);
 
 /** A classic script, since a page on file:// cannot start a module worker. */
 function bundle(entry: string): string {
@@ -32,9 +22,15 @@ function bundle(entry: string): string {
   return outputFiles[0].text;
 }
 
-// The suffix makes Metro ship the worker as an asset and not compile it.
-writeFileSync(`${OUT}/worker.script`, bundle("engine/worker/index.ts"));
-writeFileSync(
-  `${OUT}/host.html`,
-  `${readFileSync("engine/host/page.html", "utf8")}<script>${bundle("engine/host/page.ts")}</script>`,
-);
+export const ENGINE_FILES = Object.entries({
+  "pdfium.wasm": packaged("@embedpdf/pdfium/dist/pdfium.wasm"),
+  "latin.ttf": packaged("@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf"),
+  "devanagari.ttf": packaged(
+    "@expo-google-fonts/noto-sans-devanagari/400Regular/NotoSansDevanagari_400Regular.ttf",
+  ),
+  // The suffix makes Metro ship the worker as an asset and not compile it.
+  "worker.script": bundle("engine/worker/index.ts"),
+  "host.html": `${readFileSync("engine/host/page.html", "utf8")}<script>${bundle("engine/host/page.ts")}</script>`,
+});
+
+for (const [name, contents] of ENGINE_FILES) replaceFile(`assets/engine/${name}`, contents);
