@@ -11,6 +11,7 @@ import {
 } from "expo-sharing";
 import { Platform } from "react-native";
 
+import { MAX_PDF_BYTES } from "@/constants/limits";
 import { createTurns } from "@/core/jobs";
 import type { Sharing } from "@/types/device";
 import type { OutsideFile } from "@/types/files";
@@ -31,17 +32,23 @@ async function claim(file: File, mimeType?: string | null): Promise<OutsideFile>
   return { uri: file.uri, name, size: file.size, mimeType: mimeType ?? null };
 }
 
+const isProvided = (address: string) => address.startsWith("content:");
+const toldSize = ({ value }: SharePayload) => (isProvided(value) ? new File(value).size : null);
+
 /** Only resolving gives a file's name on Android. It would fetch a link, but a link comes alone. */
 async function copiesOf(sent: SharePayload[]): Promise<(string | null)[]> {
   if (Platform.OS === "ios") return sent.map(({ value }) => value);
-  const resolved = sent.length > 0 ? await getResolvedSharedPayloadsAsync().catch(() => []) : [];
+  // Resolving also copies every file, and a refusal should not wait for that.
+  if (sent.every((payload) => (toldSize(payload) ?? 0) > MAX_PDF_BYTES)) return [];
+  const resolved = await getResolvedSharedPayloadsAsync().catch(() => []);
   return resolved.filter(isFile).map(({ contentUri }) => contentUri);
 }
 
-/** One that cannot be had is still passed on, so that its import fails and the user is told. */
-function unclaimed({ value, mimeType }: SharePayload): OutsideFile {
-  const uri = value.startsWith("content:") ? value : new File(receivedFolder, randomUUID()).uri;
-  return { uri, name: Paths.basename(value), size: null, mimeType: mimeType ?? null };
+/** One with no copy is still passed on, so that its import tells the user what is wrong. */
+function unclaimed(payload: SharePayload): OutsideFile {
+  const { value, mimeType = null } = payload;
+  const uri = isProvided(value) ? value : new File(receivedFolder, randomUUID()).uri;
+  return { uri, name: Paths.basename(value), size: toldSize(payload), mimeType };
 }
 
 async function collectShared(): Promise<OutsideFile[]> {

@@ -68,16 +68,18 @@ export const expoCamera = {
 
 export const pdfLoads = jest.fn();
 
-/** Any change of a native prop loads the file again. */
+/** Any change of a native prop loads the file again, and on iOS a resize applies them anew. */
 export function Pdf({ ref, ...props }) {
   const nativeProps = JSON.stringify(props);
   useEffect(() => void pdfLoads(JSON.parse(nativeProps)), [nativeProps]);
   useStart(() => {
-    if (fs.existsSync(pathOf(props.source.uri))) props.onPageChanged(props.page);
-    else props.onError(new Error("Load pdf failed"));
+    if (!fs.existsSync(pathOf(props.source.uri))) return props.onError(new Error("Load failed"));
+    props.onPageChanged(props.page);
+    props.onLoadComplete?.();
   });
   useImperativeHandle(ref, () => ({ setPage: (page) => props.onPageChanged(page) }));
-  return <NativeView testID="reader" {...props} />;
+  const onResize = () => android || props.page === 1 || props.onPageChanged(props.page);
+  return <NativeView testID="reader" onResize={onResize} {...props} />;
 }
 
 /** Runs the real worker in Node. The host page itself is tested in Chromium. */
