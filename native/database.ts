@@ -8,6 +8,13 @@ import type { Sql } from "@/types/sql";
 import { dataFolder, made, plainPath } from "./places";
 import { writing } from "./space";
 
+const OPTIONS = {
+  // Finalizing FTS5's own statements crashes the app when the connection closes.
+  finalizeUnusedStatementsBeforeClosing: false,
+  // Android would share a failed start's connection, and close it when that start is collected.
+  useNewConnection: true,
+};
+
 /** The mark stays on a folder, so a start on a full disk may fail to set it again and lose nothing. */
 function keepOutOfICloud(folders: string[]) {
   return Promise.allSettled(
@@ -18,14 +25,15 @@ function keepOutOfICloud(folders: string[]) {
 export async function openDatabase(): Promise<Sql> {
   const db = await writing(() => {
     made(dataFolder);
-    // Finalizing FTS5's own statements crashes the app when the connection closes.
-    return openDatabaseAsync("tipan.db", { finalizeUnusedStatementsBeforeClosing: false });
+    return openDatabaseAsync("tipan.db", OPTIONS);
   });
   if (Platform.OS === "ios")
     await keepOutOfICloud([plainPath(dataFolder), defaultDatabaseDirectory]);
+  // With no room for its journal, SQLite says only that it cannot open a file.
   return {
-    exec: (script) => db.execAsync(script),
-    run: async (statement, values = []) => (await db.runAsync(statement, values)).changes,
-    all: (statement, values = []) => db.getAllAsync(statement, values),
+    exec: (script) => writing(() => db.execAsync(script)),
+    run: async (statement, values = []) =>
+      (await writing(() => db.runAsync(statement, values))).changes,
+    all: (statement, values = []) => writing(() => db.getAllAsync(statement, values)),
   };
 }

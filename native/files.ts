@@ -1,37 +1,16 @@
 // The data folder, on expo-file-system.
-import { Directory, File, type FileHandle, FileMode, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 import blobUtil from "react-native-blob-util";
 
 import type { FileStore } from "@/types/files";
 
+import { readRange, writeBytes } from "./handles";
 import { clearLeftovers } from "./leftovers";
 import { discard, fileAt, placeFor, plainPath, uriOf } from "./places";
 import { writing } from "./space";
 
-function withHandle<Result>(file: File, mode: FileMode, work: (handle: FileHandle) => Result) {
-  const handle = file.open(mode);
-  try {
-    return work(handle);
-  } finally {
-    handle.close();
-  }
-}
-
-export function readRange(file: File, { offset, length }: { offset: number; length: number }) {
-  return withHandle(file, FileMode.ReadOnly, (handle) => {
-    handle.offset = offset;
-    return handle.readBytes(length);
-  });
-}
-
-/** By handle: on a full disk, File.write stops short in silence on Android and crashes on iOS. */
-function put(path: string, bytes: Uint8Array, mode: FileMode) {
-  return writing(() => {
-    const file = placeFor(path);
-    if (!file.exists) file.create();
-    withHandle(file, mode, (handle) => handle.writeBytes(bytes));
-  }, bytes.length);
-}
+const put = (path: string, bytes: Uint8Array, mode: FileMode) =>
+  writing(() => writeBytes(placeFor(path), bytes, mode));
 
 function pathsBelow(path: string): string[] {
   const folder = new Directory(uriOf(path));
@@ -61,11 +40,11 @@ export const files: FileStore = {
     discard(new Directory(uriOf(path)));
   },
   list: async (folder) => pathsBelow(folder),
-  async bringIn({ uri, size }, to) {
+  async bringIn({ uri }, to) {
     // A file address is always a copy that was made for us, and moving it needs no space.
     if (uri.startsWith("file:")) return moveIn(new File(uri), to);
     // File.copy trusts the source's length, so it makes an empty file of one that is streamed.
-    await writing(() => blobUtil.fs.cp(uri, plainPath(placeFor(to))), size ?? 0);
+    await writing(() => blobUtil.fs.cp(uri, plainPath(placeFor(to))));
   },
   freeBytes: async () => Paths.availableDiskSpace,
   uri: uriOf,

@@ -7,7 +7,8 @@ import { clamp, wholeOf } from "@/core/geometry/rects";
 import type { ImageTools, Redraw } from "@/types/files";
 import type { Size } from "@/types/geometry";
 
-import { moveIn, readRange } from "./files";
+import { moveIn } from "./files";
+import { readRange } from "./handles";
 import { takePictureTurn } from "./leftovers";
 import { onWhite } from "./onWhite";
 import { uriOf } from "./places";

@@ -11,7 +11,7 @@ import { discard, receivedFolder } from "./places";
 export const takePictureTurn = createTurns();
 
 function leftovers(): Directory[] {
-  const cached = ["Camera", "ImagePicker", "ImageManipulator"];
+  const cached = ["Camera", "DocumentPicker", "ImagePicker", "ImageManipulator"];
   const folders = [receivedFolder, ...cached.map((name) => new Directory(Paths.cache, name))];
   if (Platform.OS === "android") return folders;
   const pickedDocuments = `tmp/${Constants.expoConfig?.ios?.bundleIdentifier}-Inbox`;

@@ -2,6 +2,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Paths } from "expo-file-system";
 import { launchImageLibraryAsync } from "expo-image-picker";
+import { Platform } from "react-native";
 
 import { MIME } from "@/constants/files";
 import type { Pickers } from "@/types/device";
@@ -13,9 +14,14 @@ import { writing } from "./space";
 /** Chat apps and some file managers file a ZIP under one of the other two. */
 const ARCHIVE_TYPES = [MIME.zip, "application/x-zip-compressed", "application/octet-stream"];
 
+/**
+ * iOS takes picked files away after a minute, which a long batch outlasts, and copies at no cost.
+ * Android would copy on its UI thread, before the size could be checked.
+ */
+const copyToCacheDirectory = Platform.OS === "ios";
+
 async function pickDocuments(type: string[], multiple: boolean): Promise<OutsideFile[]> {
-  // Android would make the copy on its UI thread, before the size could be checked.
-  const { assets } = await getDocumentAsync({ type, multiple, copyToCacheDirectory: false });
+  const { assets } = await getDocumentAsync({ type, multiple, copyToCacheDirectory });
   return (assets ?? []).map(({ uri, name, size = null, mimeType = null }) => ({
     uri,
     name,

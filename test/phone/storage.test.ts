@@ -9,13 +9,22 @@ import { phone } from "@/native";
 
 import { blobUtil } from "./doubles/blobUtil";
 import { fileSystem, willPickFolder } from "./doubles/fileSystem";
-import { android, disk, eraseHandset, filesBelow, folders, storeIn } from "./doubles/handset";
-import { willPickDocument, willPickPhotos } from "./doubles/otherApps";
+import {
+  android,
+  disk,
+  eraseHandset,
+  filesBelow,
+  folders,
+  pathOf,
+  storeIn,
+} from "./doubles/handset";
+import { PICKER_INBOX, willPickDocument, willPickPhotos } from "./doubles/otherApps";
 import { unreleased } from "./doubles/pictures";
 
 const { files, images, pickers, sharing } = phone;
 const NAME = "पावती [7] 50% #1 ^.pdf";
 const NO_SPACE = { key: "errors.noSpace" };
+const UNEXPECTED = { key: "errors.unexpected" };
 
 const bytes = (text) => new TextEncoder().encode(text);
 const textOf = async (file, range) => new TextDecoder().decode(await files.read(file, range));
@@ -56,11 +65,22 @@ test("every kind of write to a full disk says that there is not enough space", a
   }
 });
 
+test("on a nearly full disk, a write that fails for another reason does not blame the disk", async () => {
+  willPickDocument(storeIn(folders.storage, NAME, bytes("%PDF")));
+  const [picked] = await pickers.pdfs();
+  fs.rmSync(pathOf(picked.uri));
+  disk.free = 20e6;
+  expect(await files.bringIn(picked, "in.pdf").catch(explain)).toEqual(UNEXPECTED);
+  expect(await files.copy("missing", "out").catch(explain)).toEqual(UNEXPECTED);
+  expect(filesBelow(folders.cache)).toEqual([]);
+});
+
 test("a picked file comes in whole, its original stays, and no copy outlives the clearing", async () => {
   const original = storeIn(folders.storage, NAME, bytes("%PDF"));
   willPickDocument(original);
   const [picked] = await pickers.pdfs();
   expect(picked).toMatchObject({ name: NAME, size: 4 });
+  fs.rmSync(PICKER_INBOX, { recursive: true, force: true });
   await files.bringIn(picked, "in/copy.pdf");
   expect([await textOf("in/copy.pdf"), fs.existsSync(original)]).toEqual(["%PDF", true]);
 
@@ -150,4 +170,12 @@ test("the database opens, and on iOS both folders are kept out of iCloud", async
   await Promise.all(results.map(({ value }) => value));
   const excluded = calls.map(([folder]) => path.relative(folders.documents, folder)).sort();
   expect(excluded).toEqual(android ? [] : fs.readdirSync(folders.documents));
+});
+
+test("the database opens again after a failed start, and names a disk with no room for a journal", async () => {
+  await phone.openDatabase();
+  const sql = await phone.openDatabase();
+  await sql.exec("CREATE TABLE notes (text)");
+  disk.free = 0;
+  expect(await sql.run("INSERT INTO notes VALUES (1)").catch(explain)).toEqual(NO_SPACE);
 });

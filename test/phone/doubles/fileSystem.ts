@@ -129,8 +129,9 @@ export const fileSystem = {
   FileSystemDirectory,
   documentDirectory: `${uriOf(folders.documents)}/`,
   cacheDirectory: `${uriOf(folders.cache)}/`,
+  /** Android counts what only the system may fill. */
   get availableDiskSpace() {
-    return disk.free;
+    return disk.free + (android ? 128e6 : 0);
   },
   openHandles: 0,
   pickDirectoryAsync: jest.fn(async () => {

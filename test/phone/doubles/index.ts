@@ -4,7 +4,6 @@ import fs from "node:fs";
 import path from "node:path";
 
 import { configure } from "@testing-library/react-native";
-import Sqlite from "better-sqlite3";
 import { NativeModules } from "react-native";
 
 import config from "@/app.json";
@@ -14,6 +13,7 @@ import { fileSystem } from "./fileSystem";
 import { eraseHandset, folders, uriOf } from "./handset";
 import { documentPicker, imagePicker, shareSheet } from "./otherApps";
 import { imageManipulator, mlKit } from "./pictures";
+import { sqlite } from "./sqlite";
 import { authentication, keepAwake, notifications, screenCapture, splashScreen } from "./system";
 import { expoCamera, Pdf, WebView } from "./views";
 
@@ -28,19 +28,6 @@ const NATIVE_HALVES = {
   ExpoKeepAwake: keepAwake,
   ExpoIntentLauncher: { startActivity: jest.fn() },
 };
-
-const defaultDatabaseDirectory = path.join(folders.documents, "SQLite");
-
-async function openDatabaseAsync(name) {
-  fs.mkdirSync(defaultDatabaseDirectory, { recursive: true });
-  const sqlite = new Sqlite(path.join(defaultDatabaseDirectory, name));
-  sqlite.exec("PRAGMA foreign_keys = OFF; PRAGMA synchronous = OFF");
-  return {
-    execAsync: async (script) => void sqlite.exec(script),
-    runAsync: async (statement, values) => sqlite.prepare(statement).run(values),
-    getAllAsync: async (statement, values) => sqlite.prepare(statement).all(values),
-  };
-}
 
 const fromModule = (file) => ({
   hash: createHash("md5").update(fs.readFileSync(file)).digest("hex"),
@@ -58,7 +45,7 @@ const LIBRARIES = {
   "expo-localization": { getLocales: () => [{ languageCode: null }, { languageCode: "en" }] },
   "expo-notifications": notifications,
   "expo-splash-screen": splashScreen,
-  "expo-sqlite": { defaultDatabaseDirectory, openDatabaseAsync },
+  "expo-sqlite": sqlite,
   "react-native-blob-util": blobUtil,
   "react-native-pdf": Pdf,
   "react-native-safe-area-context": require("react-native-safe-area-context/jest/mock").default,

@@ -12,11 +12,13 @@ const copyTo = (folder, file) => uriOf(storeIn(folder, path.basename(file), fs.r
 export const documentPicker = { getDocumentAsync: jest.fn(backedOut) };
 export const imagePicker = { launchImageLibraryAsync: jest.fn(backedOut) };
 
+/** iOS empties it about a minute after a pick. */
+export const PICKER_INBOX = path.join(folders.temporary, "app.tipan-Inbox");
+
 export function willPickDocument(file) {
-  documentPicker.getDocumentAsync.mockImplementationOnce(async () => {
-    const uri = android
-      ? foreignUriOf(file)
-      : copyTo(path.join(folders.temporary, "app.tipan-Inbox"), file);
+  documentPicker.getDocumentAsync.mockImplementationOnce(async ({ copyToCacheDirectory }) => {
+    const picked = android ? foreignUriOf(file) : copyTo(PICKER_INBOX, file);
+    const uri = copyToCacheDirectory ? cached("DocumentPicker", fs.readFileSync(file)) : picked;
     return {
       assets: [
         {
