@@ -1,5 +1,5 @@
 // Makes the files that Share and Export hand over.
-import { throwIfCancelled } from "@/core/jobs";
+import { stageOf, throwIfCancelled } from "@/core/jobs";
 import { createFileNamer } from "@/core/names";
 import type { Size } from "@/types/geometry";
 import type { Job } from "@/types/jobs";
@@ -42,11 +42,7 @@ export async function makeCopies(ctx: Context, request: Request, job: Job = {}):
     const order = await readOrder(ctx, id, request);
     const documentName = order.document.name;
     const bench = `${folder}/${at}`;
-    const made = await filesFor(ctx, order, format, bench, {
-      signal: job.signal,
-      onProgress: ({ done, total }) =>
-        job.onProgress?.({ done: at + done / total, total: ids.length }),
-    });
+    const made = await filesFor(ctx, order, format, bench, stageOf(job, at, ids.length));
     for (const { ending, ...file } of made) {
       const fileName = nameFile(documentName, ending);
       const path = `${folder}/named/${fileName}`;

@@ -1,7 +1,8 @@
-// Some of a document's pages as a PDF, with nothing of its other pages and nothing added.
+// Some of a document's pages, ready to go into another, with nothing of the rest and nothing added.
 import type { Job } from "@/types/jobs";
 
 import type { Context } from "../context";
+import { type Original, readOriginals } from "../pdf";
 import { AS_IT_IS, startTries } from "./fit/tries";
 import { readOrder } from "./order";
 
@@ -12,10 +13,16 @@ interface Wanted {
   folder: string;
 }
 
-/** Gives its path. The pages keep the document's order. */
-export async function writeExcerpt(ctx: Context, { id, pages, folder }: Wanted, job: Job) {
+/** By their index in the document. */
+export async function readExcerpt(ctx: Context, { id, pages, folder }: Wanted, job: Job) {
   const order = { ...(await readOrder(ctx, id, { pages })), annotations: [] };
+  const byIndex = (read: Original[]) =>
+    new Map(order.pages.map(({ index }, at) => [index, read[at]]));
   const tries = await startTries(ctx, order, folder, job);
   const [plan] = await tries.plansOn(AS_IT_IS);
-  return (await tries.write(plan, { recognised: false })).path;
+  if (!plan.some(Boolean)) return byIndex(tries.originals);
+  // Pages that can go only as pictures get their text back in a file of their own.
+  const { path } = await tries.write(plan, { recognised: false });
+  const wanted = { path, pageCount: plan.length, indexes: [...plan.keys()] };
+  return byIndex(await readOriginals(ctx, wanted, { signal: job.signal }));
 }

@@ -6,7 +6,7 @@ import type { Page } from "@/types/library";
 import type { Line } from "@/types/text";
 
 import type { Context } from "../context";
-import { appendAdditions, ifSound, type ReadyMark } from "../pdf";
+import { appendAdditions, ifSound, type ReadyMark, writeMended } from "../pdf";
 import { requireSpace } from "../storage";
 import type { Order } from "./order";
 
@@ -50,15 +50,10 @@ export async function copyAndFlatten(
   job: Job,
 ) {
   const path = order.document.filePath;
-  const { signal } = job;
   const flattened = () => flatten(ctx, order, to, textOf, job);
   await requireSpace(ctx, order.storedBytes);
   await ctx.files.copy(path, to);
   if (await ifSound(flattened())) return;
-  await ctx.engine.call("rewritePdf", { path, to }, { signal });
-  if (await ifSound(flattened())) return;
-  // Rewriting keeps a broken page tree. A new one costs the outline, which only marks are worth.
-  const pages = order.pages.map(({ index }) => ({ path, index, turn: 0 as const }));
-  if (order.annotations.length > 0) await ctx.engine.call("gatherPages", { pages, to }, { signal });
+  await writeMended(ctx, path, to, job);
   await flattened();
 }

@@ -1,5 +1,5 @@
 export { type Copy, makeCopies } from "./copies";
 export { type Parcel, saveCopies, sendParcel, wrapUp } from "./deliver";
-export { writeExcerpt } from "./excerpt";
+export { readExcerpt } from "./excerpt";
 export { TooLarge } from "./fit/ladder";
 export { breaksSignature, type CopyOptions, type Format, gainsText } from "./order";

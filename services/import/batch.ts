@@ -1,15 +1,14 @@
 // Several files at once, from the picker or from another app.
-import { Cancelled, explain } from "@/core/jobs";
+import { Cancelled, explain, stageOf } from "@/core/jobs";
 import type { OutsideFile } from "@/types/files";
 import type { Job } from "@/types/jobs";
-import type { Document } from "@/types/library";
 import type { Message } from "@/types/messages";
 
 import type { Context } from "../context";
-import { importPdf } from "./importPdf";
+import { type Imported, importPdf } from "./importPdf";
 
 interface Outcome {
-  imported: Document[];
+  imported: Imported[];
   refused: { name: string; why: Message }[];
 }
 
@@ -18,17 +17,13 @@ export async function importPdfs(
   ctx: Context,
   files: OutsideFile[],
   folderId: string | null,
-  { signal, onProgress }: Job = {},
+  job: Job = {},
 ): Promise<Outcome> {
   const outcome: Outcome = { imported: [], refused: [] };
   for (const [at, file] of files.entries()) {
-    const job: Job = {
-      signal,
-      onProgress: ({ done, total }) =>
-        onProgress?.({ done: at + done / total, total: files.length }),
-    };
+    const stage = stageOf(job, at, files.length);
     try {
-      outcome.imported.push(await importPdf(ctx, file, { ocr: true, folderId }, job));
+      outcome.imported.push(await importPdf(ctx, file, { ocr: true, folderId }, stage));
     } catch (error) {
       if (error instanceof Cancelled) break;
       outcome.refused.push({ name: file.name, why: explain(error) });

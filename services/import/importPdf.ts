@@ -19,6 +19,11 @@ interface ImportOptions {
   folderId?: string | null;
 }
 
+export interface Imported extends Document {
+  /** How many of its pages are too damaged to be found, and so are blank. */
+  lostPages: number;
+}
+
 /** Copy, check, thumbnail. */
 const STEPS = 3;
 
@@ -35,7 +40,7 @@ export async function importPdf(
   file: OutsideFile,
   { ocr, folderId = null }: ImportOptions,
   { signal, onProgress }: Job = {},
-): Promise<Document> {
+): Promise<Imported> {
   function reach(done: number) {
     throwIfCancelled(signal);
     onProgress?.({ done, total: STEPS });
@@ -52,11 +57,14 @@ export async function importPdf(
   const docDate = new Date().toISOString();
   const facts: NewDocument = { id, name, docDate, source: "import", folderId };
 
-  return addDocument(ctx, facts, async (folder) => {
+  let lostPages = 0;
+  const document = await addDocument(ctx, facts, async (folder) => {
     const [filePath, thumbPath] = [`${folder}/document.pdf`, `${folder}/thumbnail.jpg`];
     await copyIn(ctx, file, filePath);
     reach(1);
-    const { pages, signed } = await ctx.engine.call("inspectPdf", { path: filePath }, { signal });
+    const found = await ctx.engine.call("inspectPdf", { path: filePath }, { signal });
+    const { pages, signed } = found;
+    ({ lostPages } = found);
     reach(2);
     await writeThumbnail(ctx, filePath, pages[0], thumbPath);
     reach(3);
@@ -79,4 +87,5 @@ export async function importPdf(
     if (error instanceof Cancelled) void ctx.engine.release();
     throw error;
   });
+  return { ...document, lostPages };
 }

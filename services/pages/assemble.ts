@@ -2,11 +2,12 @@
 import { MAX_PDF_BYTES, MAX_PDF_PAGES } from "@/constants/limits";
 import { formatBytes } from "@/core/format/bytes";
 import { overlapShare, wholeOf } from "@/core/geometry/rects";
-import { createPacer, Refusal } from "@/core/jobs";
+import { createPacer, Refusal, stageOf } from "@/core/jobs";
 import type { Job } from "@/types/jobs";
 
 import type { Context } from "../context";
 import type { Queries } from "../database";
+import { readExcerpt } from "../export";
 import type { Edition } from "../library";
 import {
   movePageContent,
@@ -14,12 +15,11 @@ import {
   readPageContent,
   writePageContent,
 } from "../pageContent";
-import { stampDate, writeScanPdf } from "../pdf";
+import { type Composed, composePdf } from "../pdf";
 import { requireSpace } from "../storage";
 import { writeThumbnail } from "../thumbnails";
 import { type Assembly, type Part, preparePart } from "./parts";
 import type { Source } from "./sources";
-import { fromExcerpts } from "./trim";
 
 type Heir = NonNullable<Part["heirOf"]> & Pick<Part, "page">;
 
@@ -41,24 +41,25 @@ async function checkLimits(ctx: Context, sources: Source[]): Promise<void> {
   );
 }
 
-async function writePdf(
-  ctx: Context,
-  parts: Part[],
-  { to, date, scratch, sources }: { to: string; date: Date; scratch: string; sources: Source[] },
-  { signal }: Job,
-): Promise<void> {
-  const fresh = parts.flatMap((part) => (part.stored ? [] : [part.page]));
-  if (fresh.length === parts.length)
-    return writeScanPdf(ctx, { to, date, pages: fresh }, { signal });
-
-  const path = `${scratch}/fresh.pdf`;
-  if (fresh.length > 0) await writeScanPdf(ctx, { to: path, date, pages: fresh }, { signal });
-  const stored = parts.map((part) =>
-    part.stored ? part.stored : ({ path, index: fresh.indexOf(part.page), turn: 0 } as const),
+/** Each document's stored pages are read in one go, so that its fonts come only once. */
+async function readStored(ctx: Context, parts: Part[], scratch: string, job: Job) {
+  const composed = parts.map(({ page, stored }): Composed =>
+    stored ? { turn: stored.turn } : { picture: { ...page, sheet: page } },
   );
-  const pages = await fromExcerpts(ctx, stored, { sources, scratch }, { signal });
-  await ctx.engine.call("gatherPages", { pages, to }, { signal });
-  await stampDate(ctx, to, date);
+  const documents = [...new Set(parts.flatMap(({ stored }) => stored?.document ?? []))];
+  for (const [done, document] of documents.entries()) {
+    const own = parts.flatMap(({ stored }, at) =>
+      stored?.document === document ? { at, index: stored.index } : [],
+    );
+    const wanted = {
+      id: document.id,
+      pages: own.map(({ index }) => index),
+      folder: `${scratch}/${done}`,
+    };
+    const excerpt = await readExcerpt(ctx, wanted, stageOf(job, done, documents.length));
+    for (const { at, index } of own) composed[at].original = excerpt.get(index);
+  }
+  return composed;
 }
 
 async function inherit(ctx: Context, tx: Queries, { page, move, reread }: Heir, held: PageContent) {
@@ -81,16 +82,17 @@ export async function assemble(
 ): Promise<Required<Omit<Edition, "signed">>> {
   await checkLimits(ctx, sources);
   const pace = createPacer(job.signal);
+  const [preparing, reading, writing] = [0, 1, 2].map((at) => stageOf(job, at, 3));
   const parts: Part[] = [];
   for (const source of sources) {
     await pace();
-    job.onProgress?.({ done: parts.length, total: sources.length });
+    preparing.onProgress?.({ done: parts.length, total: sources.length });
     parts.push(await preparePart(ctx, source, into));
   }
 
   const [filePath, thumbPath] = [`${into.folder}/document.pdf`, `${into.folder}/thumbnail.jpg`];
-  const date = new Date(sources[0].document.docDate);
-  await writePdf(ctx, parts, { to: filePath, date, scratch: into.scratch, sources }, job);
+  const pages = await readStored(ctx, parts, into.scratch, reading);
+  await composePdf(ctx, { to: filePath, date: sources[0].document.docDate, pages }, writing);
   await refuseIfTooLarge(ctx, [filePath]);
   await writeThumbnail(ctx, filePath, parts[0].page, thumbPath);
 

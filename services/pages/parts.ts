@@ -2,7 +2,6 @@
 // PDF as it is, so that a page loses nothing however often its document is rebuilt.
 import { carryRect } from "@/core/geometry/rects";
 import { addTurn, turnRect, turnSize } from "@/core/geometry/turns";
-import type { CallInput } from "@/types/engine";
 import type { Rect } from "@/types/geometry";
 import type { Page } from "@/types/library";
 
@@ -15,7 +14,7 @@ import { needsRereading, type Source } from "./sources";
 
 export type Part = (
   | { page: Sheet; stored?: undefined }
-  | { page: NewPage; stored: CallInput<"gatherPages">["pages"][number] }
+  | { page: NewPage; stored: Pick<Source, "document" | "turn"> & { index: number } }
 ) & {
   /** The saved page whose annotations and text this one takes over. */
   heirOf?: { pageId: string; move?: Move; reread?: boolean };
@@ -53,7 +52,7 @@ async function takeStored(
       imagePath: saved.imagePath && imagePath,
       rotation: addTurn(saved.rotation, turn),
     },
-    stored: { path: document.filePath, index: saved.index, turn },
+    stored: { document, index: saved.index, turn },
     heirOf: { pageId: saved.id, move: turn === 0 ? undefined : { moveRect, turn } },
   };
 }

@@ -4,6 +4,8 @@ import type { PageText } from "../text";
 
 export interface PdfFacts {
   pages: (Size & { rotation: Rotation })[];
+  /** How many of them cannot be found in the file. Each is a blank sheet of A4. */
+  lostPages: number;
   signed: boolean;
 }
 
@@ -23,11 +25,9 @@ export interface PdfCalls {
   showPage(input: PageView): string;
   /** Writes a JPEG. */
   renderPage(input: PageView & { to: string; quality: number }): Size;
-  /** Writes a plain copy: decrypted, and with sound cross-references. */
-  rewritePdf(input: { path: string; to: string }): void;
-  /** Writes a PDF of the given pages, each turned further by `turn`. */
-  gatherPages(input: {
-    pages: { path: string; index: number; turn: Rotation }[];
-    to: string;
-  }): void;
+  /**
+   * Writes a plain copy: decrypted, and with sound cross-references. Gives each page's object
+   * number in it, or 0 for one that is lost.
+   */
+  rewritePdf(input: { path: string; to: string }): number[];
 }

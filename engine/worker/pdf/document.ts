@@ -1,4 +1,5 @@
 // Opens a PDF and its pages.
+import { A4 } from "@/constants/limits";
 import { Refusal } from "@/core/jobs";
 import type { Size } from "@/types/geometry";
 
@@ -12,6 +13,8 @@ const LOCKED = [4, 5];
 export interface Pdf {
   lib: Pdfium;
   document: number;
+  /** The page's object number, or 0 if it is lost, in which case PDFium must not be asked for it. */
+  findPage(index: number): number;
 }
 
 export interface OpenPdf extends Pdf {
@@ -20,7 +23,7 @@ export interface OpenPdf extends Pdf {
   close(): void;
 }
 
-export interface PdfPage extends Pdf {
+export interface PdfPage extends Pick<Pdf, "lib" | "document"> {
   page: number;
 }
 
@@ -47,9 +50,17 @@ export function openPdf(lib: Pdfium, file: Ranges): OpenPdf {
     throw new Refusal(locked ? "import.protected" : "import.damaged");
   }
   bytesHeld = 0;
+  const found: number[] = [];
   return {
     lib,
     document,
+    // Each once and in order: asked again for a lost page, PDFium miscounts those that follow.
+    findPage(index) {
+      while (found.length <= index) {
+        found.push(lib.EPDFDoc_GetPageObjectNumberByIndex(document, found.length));
+      }
+      return found[index];
+    },
     bytesHeld: () => bytesHeld,
     close() {
       lib.FPDF_CloseDocument(document);
@@ -58,17 +69,20 @@ export function openPdf(lib: Pdfium, file: Ranges): OpenPdf {
   };
 }
 
+/** A page that cannot be found is blank, as in other readers, so that the rest can still be read. */
 export function withPage<Result>(
-  { lib, document }: Pdf,
+  { lib, document, findPage }: Pdf,
   index: number,
   work: (page: PdfPage) => Result,
 ): Result {
-  const page = lib.FPDF_LoadPage(document, index);
-  if (!page) throw new Refusal("import.damaged");
+  const found = findPage(index) && lib.FPDF_LoadPage(document, index);
+  const holder = found ? document : lib.FPDF_CreateNewDocument();
+  const page = found || lib.FPDFPage_New(holder, 0, A4.width, A4.height);
   try {
-    return work({ lib, document, page });
+    return work({ lib, document: holder, page });
   } finally {
     lib.FPDF_ClosePage(page);
+    if (!found) lib.FPDF_CloseDocument(holder);
   }
 }
 

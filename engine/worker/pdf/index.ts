@@ -14,7 +14,7 @@ import { gatherLines } from "./lines";
 import { countOutlines, pictureShareOf } from "./objects";
 import { draw } from "./render";
 import { withPdf } from "./shelf";
-import { gatherPages, rewritePdf } from "./write";
+import { rewritePdf } from "./write";
 
 /** The lowest at which small print shows no fringes at a phone's pixel density. */
 const SCREEN_QUALITY = 0.85;
@@ -60,5 +60,4 @@ export const pdfHandlers: Handlers<PdfCalls> = {
   },
 
   rewritePdf,
-  gatherPages,
 };

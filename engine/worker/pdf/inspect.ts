@@ -1,5 +1,5 @@
 // What the library records about a PDF, found without parsing any page's content.
-import { MAX_PDF_PAGES } from "@/constants/limits";
+import { A4, MAX_PDF_PAGES } from "@/constants/limits";
 import { addTurn } from "@/core/geometry/turns";
 import { Refusal } from "@/core/jobs";
 import type { PdfFacts } from "@/types/calls/pdf";
@@ -7,7 +7,8 @@ import type { PdfFacts } from "@/types/calls/pdf";
 import type { Pdf } from "./document";
 import { readFloats, upTo, withPlaced } from "./pdfium";
 
-function measurePage({ lib, document }: Pdf, index: number): PdfFacts["pages"][number] {
+function measurePage({ lib, document, findPage }: Pdf, index: number): PdfFacts["pages"][number] {
+  if (!findPage(index)) return { ...A4, rotation: 0 };
   const [width, height] = readFloats(lib, 2, (size) =>
     lib.FPDF_GetPageSizeByIndexF(document, index, size),
   );
@@ -42,8 +43,11 @@ export function inspect(pdf: Pdf): PdfFacts {
   if (pages === 0) throw new Refusal("import.noPages");
   if (pages > MAX_PDF_PAGES) throw new Refusal("import.tooLong", { pages, limit: MAX_PDF_PAGES });
   const indexes = upTo(pages);
+  const found = indexes.filter(pdf.findPage);
+  if (found.length === 0) throw new Refusal("import.damaged");
   return {
     pages: indexes.map((index) => measurePage(pdf, index)),
-    signed: hasSignedField(pdf) || indexes.some((index) => hasSignedWidget(pdf, index)),
+    lostPages: pages - found.length,
+    signed: hasSignedField(pdf) || found.some((index) => hasSignedWidget(pdf, index)),
   };
 }

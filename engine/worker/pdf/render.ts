@@ -3,7 +3,6 @@ import { wholeOf } from "@/core/geometry/rects";
 import type { PageView } from "@/types/calls/pdf";
 
 import { type PdfPage, sizeOf } from "./document";
-import { withForm } from "./fields";
 
 /** FPDF_ANNOT, and FPDF_REVERSE_BYTE_ORDER for a canvas's order of colours. */
 const FLAGS = 0x01 | 0x10;
@@ -13,6 +12,18 @@ const PAPER = 0xffffffff;
 /** iOS makes no canvas of more than 4096² pixels, and no browser one with a longer side than this. */
 const MAX_PIXELS = 4000 ** 2;
 const MAX_SIDE = 16_000;
+
+/** PDFium draws form fields and visible signatures apart from the rest of a page. */
+function withForm({ lib, document, page }: PdfPage, work: (form: number) => void): void {
+  if (lib.FPDFPage_GetAnnotCount(page) === 0) return;
+  const info = lib.PDFiumExt_OpenFormFillInfo();
+  const form = lib.PDFiumExt_InitFormFillEnvironment(document, info);
+  lib.FORM_OnAfterLoadPage(page, form);
+  work(form);
+  lib.FORM_OnBeforeClosePage(page, form);
+  lib.PDFiumExt_ExitFormFillEnvironment(form);
+  lib.PDFiumExt_CloseFormFillInfo(info);
+}
 
 export function draw(pdfPage: PdfPage, view: PageView): ImageData {
   const { lib, page } = pdfPage;

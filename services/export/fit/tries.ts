@@ -5,11 +5,12 @@ import { createEncoder, type Picture } from "./encode";
 import type { Sized } from "./ladder";
 import { createPlanner } from "./plan";
 import type { Context } from "../../context";
-import { type Extract, ifSound, openExtract, picturesOnly } from "../../pdf";
+import { composePdf, type Original } from "../../pdf";
 import { fileSize } from "../../storage";
 import { hiddenLines, shownLines } from "../../text";
 import { flatten, type TextOf } from "../flatten";
 import { NO_LIMIT, type Order } from "../order";
+import { originalsOf } from "../originals";
 
 type Plan = (Picture | null)[];
 
@@ -21,16 +22,9 @@ export type Tries = Awaited<ReturnType<typeof startTries>>;
 /** The rung above the ladder, on which only a page that cannot be copied is a picture. */
 export const AS_IT_IS = -1;
 
-async function extractFor(ctx: Context, order: Order, folder: string, job: Job): Promise<Extract> {
-  const { filePath: path, pageCount, docDate: date } = order.document;
-  const indexes = order.pages.map(({ index }) => index);
-  const wanted = { path, pageCount, date, indexes, footer: !order.dropsFooter };
-  const direct = await ifSound(openExtract(ctx, wanted, job));
-  if (direct) return direct;
-  const to = `${folder}/rewritten.pdf`;
-  await ctx.engine.call("rewritePdf", { path, to }, { signal: job.signal });
-  const rewritten = await ifSound(openExtract(ctx, { ...wanted, path: to }, job));
-  return rewritten ?? picturesOnly(ctx, wanted);
+/** Infinite for a page that can go only as a picture. */
+function weightOf(original?: Original) {
+  return original && !original.leaks ? original.weight : [{ bytes: Infinity }];
 }
 
 export async function startTries(ctx: Context, order: Order, folder: string, job: Job) {
@@ -38,8 +32,8 @@ export async function startTries(ctx: Context, order: Order, folder: string, job
   // The bar follows whichever takes longer, copying or encoding, so that it never runs backward.
   const quietly = { signal: job.signal };
   const [copying, encoding] = limit === NO_LIMIT ? [job, quietly] : [quietly, job];
-  const extract = await extractFor(ctx, order, folder, copying);
-  const planner = createPlanner(extract.weights);
+  const originals = await originalsOf(ctx, order, folder, copying);
+  const planner = createPlanner(pages.map((_, at) => weightOf(originals.at(at))));
   const { rungs, usualRung, encode } = createEncoder(ctx, order, folder, encoding);
   let written = 0;
 
@@ -50,7 +44,8 @@ export async function startTries(ctx: Context, order: Order, folder: string, job
       if (plan[at]) return shownLines(ctx.db, id);
       return recognised ? hiddenLines(ctx.db, id) : [];
     };
-    await extract.write(path, plan);
+    const composed = plan.map((picture, at) => ({ picture, original: originals.at(at) }));
+    await composePdf(ctx, { to: path, date: order.document.docDate, pages: composed }, quietly);
     await flatten(ctx, order, path, textOf, quietly);
     return { plan, path, bytes: await fileSize(ctx.files, path) };
   }
@@ -86,5 +81,5 @@ export async function startTries(ctx: Context, order: Order, folder: string, job
     return best;
   }
 
-  return { planner, rungs, pictureOf, plansOn, tryRung, write };
+  return { originals, planner, rungs, pictureOf, plansOn, tryRung, write };
 }

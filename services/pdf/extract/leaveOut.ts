@@ -1,12 +1,13 @@
 // Decides what a copy of some pages must not take along from the others, and from the footer.
-import { type PDFObject, PDFString } from "pdf-lib";
+import { PDFName, type PDFObject, PDFString } from "pdf-lib";
 
 import type { Swaps } from "./parts";
+import type { Locate } from "../read/destinations";
 import type { Leaf } from "../read/pages";
 import type { Reader } from "../read/reader";
-import { entry, itemsOf } from "../read/values";
+import { dictOf, entry, itemsOf } from "../read/values";
 import { FOOTER_NAME } from "../write/footer";
-import { make } from "../write/objects";
+import { changed, make } from "../write/objects";
 
 /** The pages' annotations, and the form fields above them (12.7.3.1), which hold typed values. */
 async function annotationsOf(pdf: Reader, pages: Leaf[]): Promise<Set<PDFObject>> {
@@ -22,7 +23,13 @@ async function annotationsOf(pdf: Reader, pages: Leaf[]): Promise<Set<PDFObject>
   return found;
 }
 
-export async function leaveOut(pdf: Reader, all: Leaf[], wanted: Leaf[], footer: boolean) {
+interface Pages {
+  all: Leaf[];
+  wanted: Leaf[];
+  locate: Locate;
+}
+
+export async function leaveOut(pdf: Reader, { all, wanted, locate }: Pages, footer: boolean) {
   // No page is reached through a link to it: those that are wanted are written in their turn.
   const swaps: Swaps = new Map(all.map(({ ref }) => [ref, null]));
   const kept = await annotationsOf(pdf, wanted);
@@ -31,6 +38,16 @@ export async function leaveOut(pdf: Reader, all: Leaf[], wanted: Leaf[], footer:
     const name = await pdf.get(annotation, "NM");
     const isFooter = name instanceof PDFString && name.asString() === FOOTER_NAME;
     if (!kept.has(annotation) || (isFooter && !footer)) swaps.set(annotation, null);
+  }
+  // A link is given its very page, since names tell of pages left out, and clash in a merge.
+  const reachable = new Set<PDFObject>(wanted.map(({ ref }) => ref));
+  for (const annotation of kept) {
+    const link = dictOf(await pdf.resolve(annotation));
+    const place = entry(link, "Subtype") === PDFName.of("Link") && (await locate(annotation));
+    if (!place) continue;
+    const Dest = reachable.has(place[0]) ? place : undefined;
+    swaps.set(annotation, changed(link, { Dest, A: undefined }));
+    await pdf.pace();
   }
   for (const { dict } of footer ? [] : wanted) {
     const form = entry(await pdf.get(dict, "Resources", "XObject"), FOOTER_NAME);

@@ -1,7 +1,9 @@
 // Follows references to find, weigh and copy all that a page needs, and nothing else.
 import { PDFArray, PDFDict, PDFName, PDFNull, type PDFObject, PDFRef } from "pdf-lib";
 
-import { createPruner, drawingsOf } from "./resources";
+import type { Job } from "@/types/jobs";
+
+import { drawingsOf, type Prune } from "./resources";
 import type { Reader } from "../read/reader";
 import { StoredStream } from "../read/source";
 import { dictOf, entry, itemsOf } from "../read/values";
@@ -13,6 +15,7 @@ export interface Part {
   ref: PDFRef;
   object: PDFObject;
   stream?: StoredStream;
+  leadsTo: PDFRef[];
   /** A little under what it will take. */
   bytes: number;
 }
@@ -52,17 +55,20 @@ function staysBehind(dict: PDFDict): boolean {
   );
 }
 
-/** Gives a function that lists all the parts that an object leads to. */
-export function createGatherer(pdf: Reader, swaps: Swaps) {
+/** Lists all the parts that an object leads to, but for those that are `passed`, and adds to those. */
+export type Gather = (start: PDFObject, passed?: Set<PDFRef>) => Promise<Part[]>;
+
+function partOf(ref: PDFRef, object: PDFObject, dataBytes = 0): Part {
+  return { ref, object, leadsTo: refsIn(object), bytes: object.sizeInBytes() + dataBytes };
+}
+
+export function createGatherer(pdf: Reader, swaps: Swaps, prune: Prune): Gather {
   const known = new Map<PDFRef, Part | null>();
-  const prune = createPruner(pdf);
 
   async function prepare(ref: PDFRef): Promise<Part | null> {
     const value = swaps.has(ref) ? swaps.get(ref) : await pdf.resolve(ref);
     if (!value) return null;
-    if (!(value instanceof PDFDict || value instanceof StoredStream)) {
-      return { ref, object: value, bytes: value.sizeInBytes() };
-    }
+    if (!(value instanceof PDFDict || value instanceof StoredStream)) return partOf(ref, value);
     const [dict, stream] = value instanceof StoredStream ? [value.dict, value] : [value];
     if (staysBehind(dict)) return null;
 
@@ -74,19 +80,21 @@ export function createGatherer(pdf: Reader, swaps: Swaps) {
     if (kids) changes.Kids = itemsOf(kids).filter((kid) => swaps.get(kid) !== null);
     const length = stream ? await pdf.length(stream) : 0;
     const object = changed(dict, stream ? { ...changes, Length: length } : changes);
-    return { ref, object, stream, bytes: object.sizeInBytes() + length };
+    return { ...partOf(ref, object, length), stream };
   }
 
-  return async (start: PDFObject): Promise<Part[]> => {
+  return async (start, passed = new Set()) => {
     const parts = [];
     const refs = new Set(refsIn(start));
     for (const ref of refs) {
+      if (passed.has(ref)) continue;
+      passed.add(ref);
       await pdf.pace();
       if (!known.has(ref)) known.set(ref, await prepare(ref));
       const part = known.get(ref);
       if (!part) continue;
       parts.push(part);
-      for (const further of refsIn(part.object)) refs.add(further);
+      for (const further of part.leadsTo) refs.add(further);
     }
     return parts;
   };
@@ -96,16 +104,18 @@ export function createGatherer(pdf: Reader, swaps: Swaps) {
 export async function copyParts(
   pdf: Reader,
   writer: Writer,
-  parts: Set<Part>,
+  parts: Part[],
   pages: Map<PDFRef, PDFRef>,
+  { onProgress }: Job,
 ) {
   const numbers = new Map(pages);
   for (const { ref } of parts) numbers.set(ref, writer.reserve());
   const renumber = <Given extends PDFObject>(object: Given) =>
     mapRefs(object, (ref) => numbers.get(ref) ?? PDFNull) as Given;
 
-  for (const { ref, object, stream } of parts) {
+  for (const [done, { ref, object, stream }] of parts.entries()) {
     await pdf.pace();
+    if (stream) onProgress?.({ done, total: parts.length });
     const [copy, number] = [renumber(object), numbers.get(ref)];
     const dict = dictOf(copy);
     await (stream && dict

@@ -1,6 +1,6 @@
 // Many writers give all pages one list of resources (7.8.3). Copied whole, it would bring along
 // the pictures of pages that are left out.
-import { type PDFDict, PDFName } from "pdf-lib";
+import { type PDFDict, PDFName, type PDFObject } from "pdf-lib";
 
 import { skim } from "../read/content";
 import type { Reader } from "../read/reader";
@@ -38,8 +38,14 @@ async function listsOf(pdf: Reader, owner?: Stored): Promise<[string, PDFDict][]
   return lists;
 }
 
-/** Gives a function that finds those of a page's or a form's resources that its content names. */
-export function createPruner(pdf: Reader) {
+/** Gives the resources that a copy of a page or a form is to have. */
+export type Prune = (owner: PDFDict, contents: Stored[]) => Promise<PDFObject | undefined>;
+
+/** Will do where every page is copied, and reads nothing. */
+export const keepAll: Prune = async (owner) => entry(owner, "Resources");
+
+/** Keeps the resources that the content names. */
+export function createPruner(pdf: Reader): Prune {
   const borrowings = new Map<Stored | undefined, PDFName[]>();
 
   /** 7.8.3: what a form or a font lacks of its own, it takes from the page. */
@@ -49,7 +55,7 @@ export function createPruner(pdf: Reader) {
     return names.filter((name) => !own.some(([, list]) => list.has(name)));
   }
 
-  return async (owner: PDFDict, contents: Stored[]): Promise<PDFDict> => {
+  return async (owner, contents) => {
     const lists = await listsOf(pdf, owner);
     const used: Record<string, PDFDict> = {};
     const names = new Set([...IMPLIED, ...(await skim(pdf, contents)).names]);

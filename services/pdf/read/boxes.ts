@@ -4,7 +4,7 @@ import type { PDFDict } from "pdf-lib";
 import { nearestIn } from "@/core/geometry/boxes";
 import { boundsOf } from "@/core/geometry/rects";
 import { addTurn } from "@/core/geometry/turns";
-import type { Rect } from "@/types/geometry";
+import type { Rect, Rotation } from "@/types/geometry";
 
 import type { Reader } from "./reader";
 import type { Stored } from "./source";
@@ -53,16 +53,19 @@ export async function shownBox(pdf: Reader, page: PDFDict): Promise<Rect> {
   return clipped((await readBox(pdf, page, "CropBox")) ?? media, media);
 }
 
+/** Table 30 asks for a multiple of 90, which may be negative. PDFium rounds others toward 0. */
+export async function rotationOf(pdf: Reader, page: PDFDict): Promise<Rotation> {
+  return addTurn(0, 90 * (Math.trunc(numberOf(await pdf.get(page, "Rotate")) / 90) || 0));
+}
+
 /** The matrix from points on the page as shown, counted from its top left, to PDF space. */
 export async function shownToPdf(pdf: Reader, page: PDFDict): Promise<number[]> {
   const { x: left, y: bottom, w, h } = await shownBox(pdf, page);
   const [right, top] = [left + w, bottom + h];
-  // Table 30 asks for a multiple of 90, which may be negative. PDFium rounds others toward 0.
-  const quarters = Math.trunc(numberOf(await pdf.get(page, "Rotate")) / 90) || 0;
   return {
     0: [1, 0, 0, -1, left, top],
     90: [0, 1, 1, 0, left, bottom],
     180: [-1, 0, 0, 1, right, bottom],
     270: [0, -1, -1, 0, right, top],
-  }[addTurn(0, 90 * quarters)];
+  }[await rotationOf(pdf, page)];
 }

@@ -1,5 +1,13 @@
 // Takes plain values out of pdf-lib's objects. Nothing here follows a reference.
-import { PDFArray, PDFDict, PDFName, PDFNumber, type PDFObject } from "pdf-lib";
+import {
+  PDFArray,
+  PDFDict,
+  PDFHexString,
+  PDFName,
+  PDFNumber,
+  type PDFObject,
+  PDFString,
+} from "pdf-lib";
 
 import { type Stored, StoredStream } from "./source";
 
@@ -25,4 +33,13 @@ export function numberOf(value?: Stored): number {
 
 export function itemsOf(value?: Stored): PDFObject[] {
   return value instanceof PDFArray ? value.asArray() : [];
+}
+
+export function isString(value?: Stored): value is PDFString | PDFHexString {
+  return value instanceof PDFString || value instanceof PDFHexString;
+}
+
+/** Empty for anything but a string or a name. */
+export function textOf(value?: Stored): string {
+  return isString(value) || value instanceof PDFName ? value.decodeText() : "";
 }

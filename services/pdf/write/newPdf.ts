@@ -26,7 +26,7 @@ export function placePicture(size: Size, footer: boolean): Rect {
   return fitInto(size, { x: 0, y: 0, w: A4.width, h: A4.height - (footer ? FOOTER_HEIGHT : 0) });
 }
 
-export function infoFor(date: string | Date): PDFDict {
+function infoFor(date: string | Date): PDFDict {
   const CreationDate = PDFString.fromDate(new Date(date));
   return make.obj({ Producer: PDFString.of("Tipan"), CreationDate });
 }

@@ -1,7 +1,8 @@
 import fs from "node:fs";
 
-import { addDocument, getPages } from "@/services/library";
-import { extractPages } from "@/services/pages";
+import { getPages } from "@/services/library";
+import { whenRead } from "@/services/ocr";
+import { extractPages, mergeDocuments } from "@/services/pages";
 import { startApp } from "@/test/support/device";
 import {
   HIGHLIGHT,
@@ -136,24 +137,10 @@ test("a page that cannot be taken apart goes as a picture, with its text", async
 
 test("the footer can be left off a scan that was merged into another PDF", async () => {
   const scan = await storeScan(ctx, [shoot(PAPERS.cover, { width: 200 })]);
-  const sources = [await importBytes(ctx, simplePdf([{ content: words("Form") }])), scan];
-  const merged = await addDocument(
-    ctx,
-    { name: "Merged", docDate: scan.docDate, source: "import" },
-    async (folder) => {
-      const to = `${folder}/merged.pdf`;
-      await ctx.engine.call("gatherPages", {
-        to,
-        pages: sources.map((one) => ({ path: one.filePath, index: 0, turn: 0 })),
-      });
-      const pages = await Promise.all(sources.map(({ id }) => getPages(ctx.db, id)));
-      return {
-        filePath: to,
-        thumbPath: to,
-        pages: pages.flat().map((page) => ({ ...page, id: `new-${page.id}` })),
-      };
-    },
-  );
+  const form = await importBytes(ctx, simplePdf([{ content: words("Form") }]));
+  ctx.device.recogniser.read.mockResolvedValue([]);
+  const merged = await mergeDocuments(ctx, [form.id, scan.id]);
+  await whenRead(ctx, merged.id);
   const kept = await share(ctx, merged, { pages: [1] });
   expect(pdfText(kept)[0]).toContain("Scanned with Tipan");
   expect(pdfInfo(kept, "-url")).toContain("app.tipan");
