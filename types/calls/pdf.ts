@@ -1,6 +1,6 @@
 // Engine calls that read a PDF. Pages count from 0; boxes are in points, on the page as shown.
 import type { Rect, Rotation, Size } from "../geometry";
-import type { PageText } from "../text";
+import type { Line, PageText } from "../text";
 
 export interface PdfFacts {
   pages: (Size & { rotation: Rotation })[];
@@ -21,6 +21,8 @@ export interface PageView {
 export interface PdfCalls {
   inspectPdf(input: { path: string }): PdfFacts;
   readTextLayer(input: { path: string; indexes: number[] }): PageText[];
+  /** The text that a page holds but does not show, since its box or a clip cuts it away. */
+  readCutText(input: { path: string; index: number }): Line[];
   /** Gives a data URI, so that nothing on screen is left on disk. */
   showPage(input: PageView): string;
   /** Writes a JPEG. */

@@ -21,7 +21,7 @@ export function clusterOf(lib: Pdfium, object: number): number | undefined {
 export function measureClusters(page: PdfPage): Map<number, Rect> {
   const { lib } = page;
   const boxes = new Map<number, Rect>();
-  forEachObject(page, "text", (text, onPage) => {
+  forEachObject(page, "text", ({ object: text, onPage }) => {
     const cluster = clusterOf(lib, text);
     if (!cluster) return;
     const [size] = readFloats(lib, 1, (to) => lib.FPDFTextObj_GetFontSize(text, to));

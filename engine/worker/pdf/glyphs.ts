@@ -1,12 +1,13 @@
 // A page's letters in reading order, each once, with its box on the page as shown.
-import { carryRect } from "@/core/geometry/rects";
+import { grow } from "@/core/geometry/boxes";
+import { carryRect, overlapShare } from "@/core/geometry/rects";
 import { addTurn, turnRect } from "@/core/geometry/turns";
 import type { Rect, Rotation } from "@/types/geometry";
 
 import { readRuns } from "./characters";
+import { findCutText, frameOf } from "./clips";
 import { clusterOf, measureClusters } from "./clusters";
 import type { PdfPage } from "./document";
-import { readFloats } from "./pdfium";
 
 export interface Glyph {
   text: string;
@@ -15,20 +16,22 @@ export interface Glyph {
   font: number;
   /** Whether the letter comes from an ActualText entry. */
   clustered: boolean;
+  /** Whether the page's box or a clip hides it. */
+  cut: boolean;
   /** The space before it: one that is in the PDF, or one that PDFium guessed from the layout. */
   space: "none" | "guessed" | "written";
 }
 
+/** A letter's box is taller than its ink, so a sliver of it shows nothing. */
+const SLIVER = 0.2;
+
 const UNIT = { x: 0, y: 0, w: 1, h: 1, width: 1, height: 1 };
 
-function viewOf({ lib, page }: PdfPage) {
-  const [left, top, right, bottom] = readFloats(lib, 4, (to) =>
-    lib.FPDF_GetPageBoundingBox(page, to),
-  );
-  const frame = { width: right - left, height: top - bottom };
-  const rotation = addTurn(0, 90 * lib.FPDFPage_GetRotation(page));
+function viewOf(page: PdfPage) {
+  const { x: left, y: bottom, w: width, h: height } = frameOf(page);
+  const rotation = addTurn(0, 90 * page.lib.FPDFPage_GetRotation(page.page));
   const show = ({ x, y, w, h }: Rect) =>
-    turnRect({ x: x - left, y: top - y - h, w, h }, frame, rotation);
+    turnRect({ x: x - left, y: bottom + height - y - h, w, h }, { width, height }, rotation);
   return { rotation, show };
 }
 
@@ -37,7 +40,7 @@ function shareOf(box: Rect, turn: Rotation, at: number, count: number): Rect {
   return carryRect(turnRect({ ...UNIT, x: at / count, w: 1 / count }, UNIT, turn), UNIT, box);
 }
 
-export function readGlyphs(page: PdfPage): Glyph[] {
+export function readGlyphs(page: PdfPage, windows = findCutText(page)): Glyph[] {
   const { rotation, show } = viewOf(page);
   let clusterBoxes: Map<number, Rect> | undefined;
   const given = new Set<string>();
@@ -58,10 +61,13 @@ export function readGlyphs(page: PdfPage): Glyph[] {
 
     const turn = addTurn(rotation, run.turn);
     const facts = { turn, font: page.lib.FPDFTextObj_GetFont(object), clustered: !!whole };
+    const window = windows.get(object);
     for (const [at, { letter, box }] of characters.entries()) {
       const blank = /\s/.test(letter);
       const shown = whole ? shareOf(show(whole), turn, at, characters.length) : show(box);
-      if (!blank) glyphs.push({ ...facts, text: letter, box: shown, space });
+      // Grown, since a vowel sign may have no width.
+      const cut = !!window && overlapShare(grow(shown, 0.1), show(window)) < SLIVER;
+      if (!blank) glyphs.push({ ...facts, text: letter, box: shown, cut, space });
       space = blank ? "written" : "none";
     }
   }

@@ -3,11 +3,12 @@ import { fromByteArray } from "base64-js";
 
 import { MIME } from "@/constants/files";
 import type { PageView, PdfCalls } from "@/types/calls/pdf";
-import type { PageText } from "@/types/text";
+import type { Line, PageText } from "@/types/text";
 
 import { encodeJpeg } from "../pixels";
 import type { Handlers, Task } from "../task";
-import { type Pdf, sizeOf, withPage } from "./document";
+import { findCutText } from "./clips";
+import { type Pdf, type PdfPage, withPage } from "./document";
 import { readGlyphs, textByFont } from "./glyphs";
 import { inspect } from "./inspect";
 import { gatherLines } from "./lines";
@@ -25,15 +26,20 @@ function drawView(task: Task, view: PageView): Promise<ImageData> {
 
 function readPage(pdf: Pdf, index: number): PageText {
   return withPage(pdf, index, (page) => {
-    const glyphs = readGlyphs(page);
+    const glyphs = readGlyphs(page).filter(({ cut }) => !cut);
     return {
       index,
-      lines: gatherLines(glyphs, sizeOf(page)),
+      lines: gatherLines(glyphs),
       byFont: textByFont(glyphs),
       pictureShare: pictureShareOf(page),
       outlines: countOutlines(page),
     };
   });
+}
+
+function readCut(page: PdfPage): Line[] {
+  const windows = findCutText(page);
+  return windows.size > 0 ? gatherLines(readGlyphs(page, windows).filter(({ cut }) => cut)) : [];
 }
 
 export const pdfHandlers: Handlers<PdfCalls> = {
@@ -47,6 +53,9 @@ export const pdfHandlers: Handlers<PdfCalls> = {
     }
     return pages;
   },
+
+  readCutText: ({ path, index }, task) =>
+    withPdf(task, path, (pdf) => withPage(pdf, index, readCut)),
 
   async showPage(view, task) {
     const jpeg = await encodeJpeg(await drawView(task, view), SCREEN_QUALITY);

@@ -1,7 +1,7 @@
 // Gathers a page's glyphs into words and lines, by where they lie.
-import { overlapShare, unionOf, wholeOf } from "@/core/geometry/rects";
+import { unionOf } from "@/core/geometry/rects";
 import { addTurn, turnRect } from "@/core/geometry/turns";
-import type { Rect, Size } from "@/types/geometry";
+import type { Rect } from "@/types/geometry";
 import type { Line } from "@/types/text";
 
 import type { Glyph } from "./glyphs";
@@ -89,11 +89,8 @@ function rounded({ x, y, w, h }: Rect): Rect {
   return { x: round(x), y: round(y), w: round(w), h: round(h) };
 }
 
-/** Words that the crop box hides are left out. */
-export function gatherLines(glyphs: Glyph[], page: Size): Line[] {
-  const words = gatherWords(seatMarks(glyphs)).filter(
-    ({ box }) => overlapShare(box, wholeOf(page)) > 0,
-  );
+export function gatherLines(glyphs: Glyph[]): Line[] {
+  const words = gatherWords(seatMarks(glyphs));
   const lines: Line[] = [];
   words.forEach((word, at) => {
     if (at === 0 || gapBetween(words[at - 1], word) === null) {

@@ -29,23 +29,31 @@ export function cornersOf(lib: Pdfium, object: number): Point[] {
   ];
 }
 
-/** `onPage` takes a point from the form that draws the object to the page. */
+export interface Placed {
+  object: number;
+  /** The form that draws it, unless the page does. */
+  form?: Placed;
+  /** Takes a point from that form to the page. */
+  onPage: Placer;
+}
+
 export function forEachObject(
   { lib, page }: PdfPage,
   wanted: "text" | "path" | "image",
-  meet: (object: number, onPage: Placer) => void,
+  meet: (placed: Placed) => void,
 ): void {
-  function visit(object: number, onPage: Placer) {
-    const kind = lib.FPDFPageObj_GetType(object);
-    if (kind === KINDS[wanted]) meet(object, onPage);
+  function visit(placed: Placed) {
+    const kind = lib.FPDFPageObj_GetType(placed.object);
+    if (kind === KINDS[wanted]) meet(placed);
     if (kind !== KINDS.form) return;
-    const inParent = placerOf(lib, object);
-    for (const at of upTo(lib.FPDFFormObj_CountObjects(object))) {
-      visit(lib.FPDFFormObj_GetObject(object, at), (point) => onPage(inParent(point)));
+    const inParent = placerOf(lib, placed.object);
+    const onPage: Placer = (point) => placed.onPage(inParent(point));
+    for (const at of upTo(lib.FPDFFormObj_CountObjects(placed.object))) {
+      visit({ object: lib.FPDFFormObj_GetObject(placed.object, at), form: placed, onPage });
     }
   }
   for (const at of upTo(lib.FPDFPage_CountObjects(page))) {
-    visit(lib.FPDFPage_GetObject(page, at), (point) => point);
+    visit({ object: lib.FPDFPage_GetObject(page, at), onPage: (point) => point });
   }
 }
 
@@ -53,8 +61,8 @@ export function forEachObject(
 export function pictureShareOf(page: PdfPage): number {
   const { width, height } = sizeOf(page);
   let area = 0;
-  forEachObject(page, "image", (image, onPage) => {
-    const { w, h } = boundsOf(cornersOf(page.lib, image).map(onPage));
+  forEachObject(page, "image", ({ object, onPage }) => {
+    const { w, h } = boundsOf(cornersOf(page.lib, object).map(onPage));
     area += w * h;
   });
   return Math.min(1, area / (width * height));
@@ -63,8 +71,8 @@ export function pictureShareOf(page: PdfPage): number {
 /** Print drivers and drawing programs turn the letters of some fonts into such shapes. */
 export function countOutlines(page: PdfPage): number {
   let count = 0;
-  forEachObject(page, "path", (path) => {
-    const segments = page.lib.FPDFPath_CountSegments(path);
+  forEachObject(page, "path", ({ object }) => {
+    const segments = page.lib.FPDFPath_CountSegments(object);
     if (segments > PLAIN_SHAPE) count += segments;
   });
   return count;

@@ -84,6 +84,7 @@ test.each(["table", "stream"])(
 describe("two pages that share one drawing", () => {
   const SHEET = "BT /F 9 Tf 5 20 Td (Wanted) Tj 60 0 Td (SECRET half) Tj ET";
   const [LEFT, RIGHT] = ["/MediaBox [0 0 60 40]", "/MediaBox [60 0 120 40]"];
+  const BOTH = "/MediaBox [0 0 120 40]";
 
   async function firstOf(pages) {
     const objects = {
@@ -111,6 +112,17 @@ describe("two pages that share one drawing", () => {
         entries: LEFT,
       },
       { content: "30 0 m 60 0 l 60 40 l 30 40 l h W* n 60 0 0 9 0 0 cm /Photo Do", entries: LEFT },
+    ],
+    [
+      "a clip on its form",
+      { content: "0 0 60 40 re W n /Sheet Do", entries: BOTH },
+      { content: "/Moved Do", entries: BOTH },
+    ],
+    ["boxes on a copy each", { content: SHEET, entries: LEFT }, { content: SHEET, entries: RIGHT }],
+    [
+      "clips on a copy each",
+      { content: `0 0 60 40 re W n ${SHEET}`, entries: BOTH },
+      { content: `60 0 60 40 re W n ${SHEET}`, entries: BOTH },
     ],
   ])("cut in half by %s: one does not carry the other", async (_, ...pages) => {
     const file = await firstOf(pages);

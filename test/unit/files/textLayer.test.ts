@@ -2,7 +2,7 @@ import fs from "node:fs";
 
 import { PDFName } from "pdf-lib";
 
-import { turnRect, turnSize } from "@/core/geometry/turns";
+import { turnRect } from "@/core/geometry/turns";
 import { gatherLines } from "@/engine/worker/pdf/lines";
 import { startApp } from "@/test/support/device";
 import { fc } from "@/test/support/property";
@@ -65,6 +65,12 @@ test("a hyphen at a line's end stays a hyphen, and the lines stay apart", async 
   expect(await read({ content })).toEqual(["the govern-", "ment order"]);
 });
 
+test("text that a clip hides is not read, and text that it only trims is", async () => {
+  const lines = [saying("trimmed"), saying("below", 60, 278), saying("beside", 200)];
+  const content = `2 0 0 2 0 0 cm 25 149 70 7 re W n .5 0 0 .5 0 0 cm ${lines.map((one) => one.content).join("")}`;
+  expect(await read({ content, Rotate: 90 })).toEqual(["trimmed"]);
+});
+
 test("a page tells how much of it is pictures", async () => {
   const strip = (y) => `q 300 0 0 100 0 ${y} cm BI /W 1 /H 1 /CS /G /BPC 8 ID a EI Q\n`;
   const path = await store(ctx, pdfOf([{ content: strip(0) + strip(100) }, saying("Words")]));
@@ -101,7 +107,7 @@ function set(lines, turn) {
 test("a vowel sign drawn after the rest of its line goes back to its letter", () => {
   const glyphs = set(["आयुष्य सेवा"], 0);
   glyphs.push({ ...glyphs.splice(2, 1)[0], space: "guessed" });
-  expect(textOf(gatherLines(glyphs, PAGE))).toEqual(["आयुष्य सेवा"]);
+  expect(textOf(gatherLines(glyphs))).toEqual(["आयुष्य सेवा"]);
 });
 
 test("any lines come back as they were set, whichever way they are turned", () => {
@@ -109,7 +115,7 @@ test("any lines come back as they were set, whichever way they are turned", () =
   const line = fc.array(word, { minLength: 1, maxLength: 8 }).map((words) => words.join(" "));
   fc.assert(
     fc.property(fc.array(line), fc.constantFrom(0, 90, 180, 270), (lines, turn) => {
-      expect(textOf(gatherLines(set(lines, turn), turnSize(PAGE, turn)))).toEqual(lines);
+      expect(textOf(gatherLines(set(lines, turn)))).toEqual(lines);
     }),
   );
 });
