@@ -113,6 +113,14 @@ test("the engine is copied only when it has changed, and comes back after its We
   await waitFor(() => expect(screen.queryByTestId("engine")).toBeNull());
 });
 
+test("the engine calls none of the common things that the oldest supported WebViews lack", () => {
+  const tooNew =
+    /\.(toSorted|toReversed|toSpliced|groupBy|withResolvers|fromAsync|toBase64|fromBase64|toWellFormed)\(|\b(structuredClone|VideoFrame|ImageDecoder|SharedArrayBuffer|Float16Array)\b/g;
+  for (const name of ["worker.script", "host.html"]) {
+    expect(fs.readFileSync(`assets/engine/${name}`, "utf8").match(tooNew)).toBeNull();
+  }
+});
+
 test("files from other apps arrive once, under their names, even if they came before start-up", async () => {
   const [early, ...later] = ["early.pdf", "शासन निर्णय.pdf", "b.pdf"].map((name) =>
     storeIn(folders.storage, name, PDF),
