@@ -7,13 +7,13 @@ import type { Document, Language } from "@/types/library";
 
 import { type Context, perApp } from "../context";
 import { addDocument } from "../library";
-import { queueReading } from "../ocr";
+import { passReadingOn, queueReading } from "../ocr";
 import { writeScanPdf } from "../pdf";
 import { changeSettings, getSettings } from "../settings";
 import { withScratch } from "../storage";
 import { THUMBNAIL_SIDE } from "../thumbnails";
 import { groupBySheet, laySheet, type Sheet } from "./sheets";
-import { dropPages, mirrorDraft } from "./store";
+import { draftStore, dropPages, mirrorDraft } from "./store";
 import { finishedPages } from "./work";
 
 export interface SaveChoices {
@@ -51,6 +51,9 @@ function saveSheets(ctx: Context, groups: FinishedPage[][], choices: SaveChoices
         async alongside(tx, drop) {
           await dropPages("removed OR id IN (SELECT value FROM json_each(?))", [saved])(tx, drop);
           await queueReading(tx, id, { ocr, languages });
+          groups.forEach(([{ drawing }], at) =>
+            passReadingOn(ctx, drawing.path, pages[at].imagePath, id),
+          );
         },
       };
     }),
@@ -64,6 +67,7 @@ export async function noteScan(ctx: Context): Promise<void> {
 }
 
 async function save(ctx: Context, choices: SaveChoices, job: Job): Promise<Document[]> {
+  draftStore(ctx).setState({ savingIn: choices.ocr ? choices.languages : [] });
   const sheets = groupBySheet(await finishedPages(ctx, null, job));
   if (sheets.length === 0) throw new Refusal("scan.noPages");
   const piles = choices.separate ? sheets.map((sheet) => [sheet]) : [sheets];
@@ -83,5 +87,8 @@ const saving = perApp((): { now?: Promise<Document[]> } => ({}));
 /** Waits for unfinished pages first. A second call meanwhile, as from a double tap, joins it. */
 export function saveDraft(ctx: Context, choices: SaveChoices, job: Job = {}): Promise<Document[]> {
   const state = saving(ctx);
-  return (state.now ??= save(ctx, choices, job).finally(() => (state.now = undefined)));
+  return (state.now ??= save(ctx, choices, job).finally(() => {
+    state.now = undefined;
+    draftStore(ctx).setState({ savingIn: undefined });
+  }));
 }

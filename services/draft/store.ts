@@ -4,6 +4,7 @@ import { createStore } from "zustand/vanilla";
 import { FOLDERS } from "@/constants/files";
 import { Cancelled } from "@/core/jobs";
 import type { DraftPage } from "@/types/draft";
+import type { Language } from "@/types/library";
 import type { Message } from "@/types/messages";
 import type { SqlValue } from "@/types/sql";
 
@@ -40,6 +41,8 @@ export interface Draft {
   pages: DraftPage[];
   /** Why work on a page stopped, by its id, until it is tried again. */
   problems: Record<string, Message | undefined>;
+  /** While Save waits: the languages that the user chose to have read, which are none without OCR. */
+  savingIn?: Language[];
 }
 
 export const draftStore = perApp(() => createStore<Draft>(() => ({ pages: [], problems: {} })));

@@ -5,6 +5,7 @@ import type { Job } from "@/types/jobs";
 
 import type { Context } from "../context";
 import { photoTurns } from "./photo";
+import { nextReading } from "./reading";
 import { groupBySheet } from "./sheets";
 import { doNextStep } from "./steps";
 import { type Draft, draftStore, mirrorDraft, pagesOf } from "./store";
@@ -32,21 +33,25 @@ async function advance(ctx: Context, lane: Step[]): Promise<void> {
   }
 }
 
+/** At each change of the draft, does what `next` gives, a piece at a time, until nothing is left. */
+function keepWorking(ctx: Context, next: () => (() => Promise<void>) | undefined): void {
+  let busy = false;
+  draftStore(ctx).subscribe(async () => {
+    if (busy) return;
+    busy = true;
+    for (let work = next(); work; work = next()) await work();
+    busy = false;
+  });
+}
+
 /** From now on, each change of the draft sets the lanes going. */
 export function startWork(ctx: Context): void {
-  const store = draftStore(ctx);
   for (const lane of LANES) {
-    const work = () => advance(ctx, lane);
-    let busy = false;
-    store.subscribe(async () => {
-      if (busy) return;
-      busy = true;
-      while (nextIn(lane, store.getState())) {
-        await (lane === PHOTO_LANE ? photoTurns(ctx)(work) : work());
-      }
-      busy = false;
-    });
+    const step = () => advance(ctx, lane);
+    const work = lane === PHOTO_LANE ? () => photoTurns(ctx)(step) : step;
+    keepWorking(ctx, () => nextIn(lane, draftStore(ctx).getState()) && work);
   }
+  keepWorking(ctx, () => nextReading(ctx));
 }
 
 /** Takes up the pages on which work had stopped, by a failure or by a restart. */

@@ -1,3 +1,4 @@
+export { forgetReadings, isReadAhead, passReadingOn, readAhead } from "./ahead";
 export { failureStore, readFirst, readingStore, whenRead } from "./progress";
 export { queueReading } from "./queue";
 export { resumeReading, stopReading } from "./reader";

@@ -6,6 +6,7 @@ import type { Job, Progress } from "@/types/jobs";
 import type { Message } from "@/types/messages";
 
 import { type Context, perApp } from "../context";
+import { forgetReadings } from "./ahead";
 import { countWaiting, type Focus } from "./queue";
 
 interface ReadingProgress extends Progress {
@@ -44,7 +45,9 @@ export async function publishProgress(ctx: Context): Promise<void> {
       const page = inHand?.documentId === documentId ? inHand.index : first;
       return [documentId, { page, done: total - waiting, total }];
     });
-  readingStore(ctx).setState(Object.fromEntries(entries), true);
+  const running = Object.fromEntries(entries);
+  forgetReadings(ctx, (documentId) => documentId !== null && !running[documentId]);
+  readingStore(ctx).setState(running, true);
   failureStore(ctx).setState(Object.fromEntries(entries.map(([id]) => [id, undefined])));
 }
 

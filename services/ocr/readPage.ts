@@ -15,6 +15,7 @@ import type { Paragraph } from "@/types/text";
 
 import type { Context } from "../context";
 import { withScratch } from "../storage";
+import { recallOrRecognise } from "./ahead";
 import { recogniseLines } from "./recognise";
 import { findUprightTurn } from "./upright";
 
@@ -47,7 +48,7 @@ const totalScore = (lines: RecognisedLine[]) =>
 
 async function seeScan(ctx: Context, path: string, { languages, turn }: Request): Promise<Seen> {
   const { width, height } = await JpegEmbedder.for(await ctx.files.read(path));
-  const lines = await recogniseLines(ctx, path, languages, turn);
+  const lines = await recallOrRecognise(ctx, path, languages, turn);
   return { lines, size: { width, height }, righted: 0 };
 }
 

@@ -9,30 +9,35 @@ import type { RecognisedLine, Script } from "@/types/recogniser";
 
 import { type Context, perApp } from "../context";
 
-const turnsOf = perApp(createTurns);
+export const recogniserTurns = perApp(createTurns);
 
 /** Android also reads text that lies sideways or upside down, and says so by its angle. */
 function withTurn(line: RecognisedLine): RecognisedLine {
   return { ...line, turn: addTurn(0, 90 * Math.round((line.angle ?? 0) / 90)) };
 }
 
-/** Reads a picture with the models of all the languages, side by side, and merges their lines. */
-export function recogniseLines(
-  ctx: Context,
-  path: string,
-  languages: Language[],
-  turn: Turn,
-): Promise<RecognisedLine[]> {
+/**
+ * Reads a picture with the models of all the languages, side by side, and merges their lines.
+ * The caller has the recogniser's turn.
+ */
+export async function runModels(ctx: Context, path: string, languages: Language[]) {
   async function readWith(script: Script) {
     if (!languages.some((language) => SCRIPTS[language] === script)) return [];
     const blocks = await ctx.device.recogniser.read(path, script, languages);
     const lines = blocks.flatMap((block) => block.lines).map(withTurn);
     return keepWords(lines, ({ text }) => text.trim() !== "");
   }
-  return turnsOf(ctx)(async () => {
-    const [devanagari, latin] = [readWith("devanagari"), readWith("latin")];
-    // Even if one fails, the turn lasts until both are done with the picture.
-    await Promise.allSettled([devanagari, latin]);
-    return mergeReadings(await devanagari, await latin);
-  }, turn);
+  const [devanagari, latin] = [readWith("devanagari"), readWith("latin")];
+  // Even if one fails, the turn lasts until both are done with the picture.
+  await Promise.allSettled([devanagari, latin]);
+  return mergeReadings(await devanagari, await latin);
+}
+
+export function recogniseLines(
+  ctx: Context,
+  path: string,
+  languages: Language[],
+  turn: Turn,
+): Promise<RecognisedLine[]> {
+  return recogniserTurns(ctx)(() => runModels(ctx, path, languages), turn);
 }

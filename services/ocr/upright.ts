@@ -7,22 +7,28 @@ import type { Rotation } from "@/types/geometry";
 
 import type { Context } from "../context";
 import { withScratch } from "../storage";
-import { recogniseLines } from "./recognise";
+import { recogniserTurns, runModels } from "./recognise";
 
 /** Small print is still 20 pixels high in the largest patch. */
 const PATCH = { maxSide: 900, quality: 0.85 };
+
+async function tryTurns(ctx: Context, patchAt: (turn: Rotation) => string): Promise<Rotation> {
+  const trials: Trial[] = [];
+  for (let turn = nextTurn(trials); turn !== undefined; turn = nextTurn(trials)) {
+    if (turn !== 0) await ctx.device.images.redraw(patchAt(0), patchAt(turn), { ...PATCH, turn });
+    trials.push(judgeTrial(turn, await runModels(ctx, patchAt(turn), LANGUAGES)));
+  }
+  return bestTurn(trials);
+}
 
 /** The turn that righting a page takes. It is 0 when nothing reads as text, or reading fails. */
 export async function findUprightTurn(ctx: Context, path: string, when: Turn): Promise<Rotation> {
   // The whole page stands in for the patch where the print is very large, or the engine is down.
   const crop = (await ctx.engine.call("findInk", { path }, when).catch(() => null)) ?? undefined;
   return withScratch(ctx, async (folder) => {
-    const trials: Trial[] = [];
-    for (let turn = nextTurn(trials); turn !== undefined; turn = nextTurn(trials)) {
-      const patch = `${folder}/${turn}.jpg`;
-      await ctx.device.images.redraw(path, patch, { ...PATCH, crop, turn });
-      trials.push(judgeTrial(turn, await recogniseLines(ctx, patch, LANGUAGES, when)));
-    }
-    return bestTurn(trials);
+    const patchAt = (turn: Rotation) => `${folder}/${turn}.jpg`;
+    await ctx.device.images.redraw(path, patchAt(0), { ...PATCH, crop });
+    // One turn serves all the trials, or a whole page would be read between any two.
+    return recogniserTurns(ctx)(() => tryTurns(ctx, patchAt), when);
   }).catch(() => 0);
 }
