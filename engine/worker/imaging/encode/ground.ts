@@ -1,10 +1,9 @@
 // What lies under the mask: the page with its ink lifted off, which costs a JPEG very little.
 import { longerSide } from "@/core/geometry/sizes";
-import type { Size } from "@/types/geometry";
 
-import { dilate, invert, type Plane, type Planes, planesOf, sharesOf } from "../../planes";
+import { dilate, invert, type Planes, planesOf, sharesOf } from "../../planes";
 import { fillGaps } from "../fill";
-import { eachInkPixel } from "./mask";
+import { eachInkPixel, type Mask } from "./mask";
 
 /** A stroke's blurred fringe is about this share of the page's side: a quarter of a millimetre. */
 const FRINGE = 1 / 1100;
@@ -18,24 +17,23 @@ const FAINTEST = 215;
 /** Unless this share of it is tinted, however palely. */
 const PALE_SHARE = 0.003;
 
-export function liftInk(pixels: ImageData, mask: Plane, maskSize: Size): Planes {
+export function liftInk(pixels: ImageData, mask: Mask): Planes {
   const { channels, ...size } = planesOf(pixels);
-  const [columns, rows] = [
-    sharesOf(maskSize.width, size.width),
-    sharesOf(maskSize.height, size.height),
-  ];
+  const [columns, rows] = [sharesOf(mask.width, size.width), sharesOf(mask.height, size.height)];
   const inked = new Uint8Array(size.width * size.height);
-  eachInkPixel(mask, maskSize, (_, x, y) => (inked[rows[y] * size.width + columns[x]] = 255));
+  eachInkPixel(mask, (_, x, y) => (inked[rows[y] * size.width + columns[x]] = 255));
   const clear = invert(dilate(inked, size, Math.ceil(FRINGE * longerSide(size))));
-  const [red, green, blue] = channels.map((channel) => {
-    const values = new Float32Array(channel);
+  const values = new Float32Array(inked.length);
+  for (const channel of channels) {
+    for (let at = 0; at < values.length; at++) values[at] = channel[at];
     fillGaps(values, clear, size, 255);
-    return new Uint8Array(values);
-  });
+    for (let at = 0; at < values.length; at++) channel[at] = values[at];
+  }
+  const [red, green, blue] = channels;
   for (let at = 0; at < red.length; at++) {
     if (Math.min(red[at], green[at], blue[at]) > RIPPLE) red[at] = green[at] = blue[at] = 255;
   }
-  return { ...size, channels: [red, green, blue] };
+  return { ...size, channels };
 }
 
 export function isBlank({ channels }: Planes): boolean {

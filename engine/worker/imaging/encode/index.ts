@@ -18,6 +18,9 @@ const TOO_SMALL = 0.7;
 /** A smallish page is enlarged this much for its mask, so that its letters keep their curves. */
 const ENLARGING = 1.5;
 
+/** Enlarging by less than this gains nothing, and takes a third of the encoder's time. */
+const WORTH_ENLARGING = 1.1;
+
 /** A page with more inks than this is a picture. Each also costs a reader time to draw. */
 const MOST_INKS = 8;
 
@@ -27,6 +30,10 @@ const MOST_FAINT = 0.4;
 export interface Layers {
   ground: (Size & { bytes: Uint8Array }) | null;
   inks: (Size & { bytes: Uint8Array; color: string })[];
+}
+
+function maskSideFor(side: number, { maskSide }: Encoding): number {
+  return Math.min(maskSide, maskSide < WORTH_ENLARGING * side ? side : ENLARGING * side);
 }
 
 /** The more that the mask leaves to the ground, the sharper the ground is kept. */
@@ -48,7 +55,7 @@ export async function encodePlain(
 
 export async function encodeLayers(page: ImageBitmap, encoding: Encoding): Promise<Layers> {
   if (longerSide(page) < TOO_SMALL * encoding.plainSide) return encodePlain(page, encoding);
-  const size = scaleTo(page, Math.min(encoding.maskSide, ENLARGING * longerSide(page)));
+  const size = scaleTo(page, maskSideFor(longerSide(page), encoding));
   const pixels = readPixels(page, size);
   const survey = surveyPage(pixels);
   const { strong, faint } = survey.counts;
@@ -56,14 +63,14 @@ export async function encodeLayers(page: ImageBitmap, encoding: Encoding): Promi
 
   const mask = cutMask(survey, size);
   const groundSize = shrinkTo(page, groundSideFor(survey, encoding));
-  const under = liftInk(readPixels(page, groundSize), mask, size);
+  const under = liftInk(readPixels(page, groundSize), mask);
   const colours = sortInks(pixels, mask, survey, under);
   if (colours.length > MOST_INKS) return encodePlain(page, encoding);
 
   const inks = colours.map((color, index) => ({
     ...size,
     color,
-    bytes: encodeG4(mask, size, index + 1),
+    bytes: encodeG4(mask.pixels, size, index + 1),
   }));
   if (isBlank(under)) return { ground: null, inks };
   const ground = new ImageData(interleave(under.channels), under.width, under.height);

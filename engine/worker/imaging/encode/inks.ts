@@ -4,9 +4,9 @@ import { clamp } from "@/core/geometry/rects";
 
 import { A_WORD, cellAt } from "./cells";
 import { groupAlike } from "./groups";
-import { eachInkPixel } from "./mask";
+import { eachInkPixel, type Mask } from "./mask";
 import type { Survey } from "./survey";
-import { blur, erode, luma, type Plane, type Planes, quantile, sharesOf } from "../../planes";
+import { blur, erode, luma, type Planes, quantile, sharesOf } from "../../planes";
 
 /** Blur makes thin strokes paler than thick ones, so depth counts for less than hue. */
 const DEPTH_WEIGHT = 0.45;
@@ -25,11 +25,11 @@ const GREY = 0.88;
 const LEAST_CONTRAST = 70;
 
 /** For each cell: the sums of red, green and blue over the core of its ink, and their count. */
-function sumCores({ data, width, height }: ImageData, mask: Plane, { greys, cells }: Survey) {
+function sumCores({ data }: ImageData, mask: Mask, { greys, cells }: Survey) {
   const sums = [0, 1, 2, 3].map(() => new Float32Array(cells.darkest.length));
   const darkest = erode(cells.darkest, cells, 1);
   const inked: number[] = [];
-  eachInkPixel(mask, { width, height }, (at, x, y) => {
+  eachInkPixel(mask, (at, x, y) => {
     const cell = cellAt(cells, x, y);
     if (sums[3][cell] === 0) inked.push(cell);
     // The fringe counts a little, so that no cell with ink is left without a colour.
@@ -50,7 +50,7 @@ function inkColour(seen: number[], darkestPaper: number): string {
 }
 
 /** Numbers the mask's pixels by their ink, from 1, and gives the inks' colours. */
-export function sortInks(pixels: ImageData, mask: Plane, survey: Survey, ground: Planes): string[] {
+export function sortInks(pixels: ImageData, mask: Mask, survey: Survey, ground: Planes): string[] {
   const { cells } = survey;
   const { sums, inked } = sumCores(pixels, mask, survey);
   const around = sums.map((sum) => blur(sum, cells, 1));
@@ -72,7 +72,7 @@ export function sortInks(pixels: ImageData, mask: Plane, survey: Survey, ground:
 
   const numbers = new Uint8Array(sums[3].length);
   groups.forEach((group, index) => group.forEach((at) => (numbers[inked[at]] = index + 1)));
-  eachInkPixel(mask, pixels, (at, x, y) => (mask[at] = numbers[cellAt(cells, x, y)]));
+  eachInkPixel(mask, (at, x, y) => (mask.pixels[at] = numbers[cellAt(cells, x, y)]));
 
   return groups.map((group) => {
     const total = (value: (at: number) => number) => group.reduce((sum, at) => sum + value(at), 0);

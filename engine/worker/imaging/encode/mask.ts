@@ -14,10 +14,17 @@ const SHARPENING = 0.5;
 /** A doubtful pixel follows the one above it: edges come out smoother, and G4 codes them shorter. */
 const DOUBT = 0.06;
 
-/** 1 for ink and 0 for ground. */
-export function cutMask({ greys, cells, paper, maskable }: Survey, { width, height }: Size): Plane {
+export interface Mask extends Size {
+  /** 0 for ground. */
+  pixels: Plane;
+  /** The indexes of the others, which are a few in a hundred. */
+  inked: number[];
+}
+
+export function cutMask({ greys, cells, paper, maskable }: Survey, { width, height }: Size): Mask {
   const ink = erode(cells.darkest, cells, 1);
-  const mask = new Uint8Array(greys.length);
+  const pixels = new Uint8Array(greys.length);
+  const inked: number[] = [];
   const reach = Math.max(1, Math.round(cells.side / 4));
   for (let y = 0; y < height; y++) {
     const [up, down] = [width * Math.min(reach, y), width * Math.min(reach, height - 1 - y)];
@@ -29,20 +36,23 @@ export function cutMask({ greys, cells, paper, maskable }: Survey, { width, heig
       for (let at = start; at < start + cells.side && at <= last; at++) {
         const beside = greys[Math.max(at - reach, first)] + greys[Math.min(at + reach, last)];
         const peak = 4 * greys[at] - beside - greys[at - up] - greys[at + down];
-        const edge = y > 0 && mask[at - width] ? EDGE + DOUBT : EDGE - DOUBT;
-        if (greys[at] + SHARPENING * peak < ink[cell] + edge * contrast) mask[at] = 1;
+        const edge = y > 0 && pixels[at - width] ? EDGE + DOUBT : EDGE - DOUBT;
+        if (greys[at] + SHARPENING * peak >= ink[cell] + edge * contrast) continue;
+        pixels[at] = 1;
+        inked.push(at);
       }
     }
   }
-  return mask;
+  return { width, height, pixels, inked };
 }
 
 export function eachInkPixel(
-  mask: Plane,
-  { width, height }: Size,
+  { inked, width }: Mask,
   visit: (at: number, x: number, y: number) => void,
 ): void {
-  for (let y = 0, at = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, at++) if (mask[at]) visit(at, x, y);
+  for (let next = 0, y = 0; next < inked.length; next++) {
+    const at = inked[next];
+    while (at >= (y + 1) * width) y++;
+    visit(at, at - y * width, y);
   }
 }
