@@ -72,7 +72,8 @@ expose({
     const picture = await createImageBitmap(await fileAt(from));
     const canvas = redrawOn((size) => new OffscreenCanvas(size.width, size.height), picture, how);
     picture.close();
-    await pour(await canvas.convertToBlob({ type: "image/jpeg", quality: how.quality }), to);
+    const jpeg = await canvas.convertToBlob({ type: "image/jpeg", quality: how.quality });
+    await put(to, new Uint8Array(await jpeg.arrayBuffer()), false);
     return { width: canvas.width, height: canvas.height };
   },
 } satisfies FileWorker);

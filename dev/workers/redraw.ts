@@ -16,7 +16,7 @@ export function redrawOn<Canvas extends OffscreenCanvas>(
   if (!pen) throw new Error("The picture is too large");
   pen.fillStyle = "white";
   pen.fillRect(0, 0, canvas.width, canvas.height);
-  pen.imageSmoothingQuality = scale < 1 ? "medium" : "low";
+  pen.imageSmoothingQuality = scale < 0.5 ? "medium" : "low";
   pen.translate(canvas.width / 2, canvas.height / 2);
   pen.rotate((turn * Math.PI) / 180);
   pen.drawImage(picture, crop.x, crop.y, crop.w, crop.h, -width / 2, -height / 2, width, height);

@@ -1,4 +1,4 @@
-// A picture as grey pixels, which Tesseract takes with nothing to decode.
+// A picture as grey pixels.
 
 export interface Grey {
   pixels: Uint8Array<ArrayBuffer>;
@@ -22,9 +22,4 @@ export async function toGrey(file: Blob): Promise<Grey> {
   for (let at = 0; at < pixels.length; at++)
     pixels[at] = (77 * data[4 * at] + 150 * data[4 * at + 1] + 29 * data[4 * at + 2]) >> 8;
   return { pixels, width, height };
-}
-
-/** Some of its rows, as a PGM file. */
-export function rowsOf({ pixels, width }: Grey, { from, to }: Rows): Blob {
-  return new Blob([`P5 ${width} ${to - from} 255\n`, pixels.subarray(from * width, to * width)]);
 }

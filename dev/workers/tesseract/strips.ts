@@ -8,8 +8,8 @@ export interface Strip extends Rows {
   bottom: number;
 }
 
-/** About thirty words, so that even a short letter is shared between cores. */
-const STROKES_PER_STRIP = 8000;
+/** About ten words, so that even a short letter is shared between cores. */
+const STROKES_PER_STRIP = 2500;
 
 /** Shares of the page's height: how far a cut moves to find a gap, and a tall line. */
 const REACH = 0.04;
@@ -20,9 +20,6 @@ const CLEARANCE = 4;
 
 /** Darker than any tinted box, and lighter than the middle of a stroke. */
 const INK = 140;
-
-/** About thirty words, among which Hindi and Marathi each show themselves several times. */
-const STROKES_PER_SAMPLE = 7000;
 
 /** How many strokes each row of grey pixels crosses. */
 function strokesByRow({ pixels, width, height }: Grey): number[] {
@@ -61,14 +58,4 @@ export function cutStrips(grey: Grey, most: number): Strip[] {
     const [from, to] = [top - overlap(top), bottom + overlap(bottom)];
     return { top, bottom, from: Math.max(0, from), to: Math.min(height, to) };
   });
-}
-
-/** A few lines from the middle of the print. */
-export function sampleRows(grey: Grey): Rows {
-  const passed = runningTotals(strokesByRow(grey));
-  const start = (passed[grey.height - 1] - STROKES_PER_SAMPLE) / 2;
-  return {
-    from: passed.findIndex((strokes) => strokes >= start),
-    to: passed.findLastIndex((strokes) => strokes <= start + STROKES_PER_SAMPLE) + 1,
-  };
 }
