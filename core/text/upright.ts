@@ -53,6 +53,12 @@ export function judgeTrial(turn: Rotation, lines: RecognisedLine[]): Trial {
   };
 }
 
+/** Whether the recogniser is sure of these lines, whichever way they run. */
+export function isSurelyRead(lines: RecognisedLine[]): boolean {
+  const level = lines.map((line): RecognisedLine => ({ ...line, turn: 0 }));
+  return isDecisive(judgeTrial(0, level), []);
+}
+
 /** Level lines that read badly are upside down, and a recogniser that sees none has them sideways. */
 function hintOf({ turn, letters, heading }: Trial): Rotation {
   if (heading !== 0) return addTurn(turn, -heading);

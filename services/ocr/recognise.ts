@@ -16,28 +16,26 @@ function withTurn(line: RecognisedLine): RecognisedLine {
   return { ...line, turn: addTurn(0, 90 * Math.round((line.angle ?? 0) / 90)) };
 }
 
-/**
- * Reads a picture with the models of all the languages, side by side, and merges their lines.
- * The caller has the recogniser's turn.
- */
-export async function runModels(ctx: Context, path: string, languages: Language[]) {
-  async function readWith(script: Script) {
-    if (!languages.some((language) => SCRIPTS[language] === script)) return [];
-    const blocks = await ctx.device.recogniser.read(path, script, languages);
-    const lines = blocks.flatMap((block) => block.lines).map(withTurn);
-    return keepWords(lines, ({ text }) => text.trim() !== "");
-  }
-  const [devanagari, latin] = [readWith("devanagari"), readWith("latin")];
-  // Even if one fails, the turn lasts until both are done with the picture.
-  await Promise.allSettled([devanagari, latin]);
-  return mergeReadings(await devanagari, await latin);
+/** The caller has the recogniser's turn. */
+export async function runModel(ctx: Context, path: string, script: Script, languages: Language[]) {
+  if (!languages.some((language) => SCRIPTS[language] === script)) return [];
+  const blocks = await ctx.device.recogniser.read(path, script, languages);
+  const lines = blocks.flatMap((block) => block.lines).map(withTurn);
+  return keepWords(lines, ({ text }) => text.trim() !== "");
 }
 
+/** Reads a picture with the models of all the languages, side by side, and merges their lines. */
 export function recogniseLines(
   ctx: Context,
   path: string,
   languages: Language[],
   turn: Turn,
 ): Promise<RecognisedLine[]> {
-  return recogniserTurns(ctx)(() => runModels(ctx, path, languages), turn);
+  return recogniserTurns(ctx)(async () => {
+    const devanagari = runModel(ctx, path, "devanagari", languages);
+    const latin = runModel(ctx, path, "latin", languages);
+    // Even if one fails, the turn lasts until both are done with the picture.
+    await Promise.allSettled([devanagari, latin]);
+    return mergeReadings(await devanagari, await latin);
+  }, turn);
 }

@@ -2,21 +2,29 @@
 // keeps the one at which it reads best.
 import { LANGUAGES } from "@/constants/languages";
 import type { Turn } from "@/core/jobs";
-import { bestTurn, judgeTrial, nextTurn, type Trial } from "@/core/text/upright";
+import { mergeReadings } from "@/core/text/merge";
+import { bestTurn, isSurelyRead, judgeTrial, nextTurn, type Trial } from "@/core/text/upright";
 import type { Rotation } from "@/types/geometry";
 
 import type { Context } from "../context";
 import { withScratch } from "../storage";
-import { recogniserTurns, runModels } from "./recognise";
+import { recogniserTurns, runModel } from "./recognise";
 
 /** Small print is still 20 pixels high in the largest patch. */
 const PATCH = { maxSide: 900, quality: 0.85 };
+
+/** ML Kit's Devanagari model reads Latin too, so most print needs no second one. */
+async function readPatch(ctx: Context, path: string) {
+  const lines = await runModel(ctx, path, "devanagari", LANGUAGES);
+  if (isSurelyRead(lines)) return lines;
+  return mergeReadings(lines, await runModel(ctx, path, "latin", LANGUAGES));
+}
 
 async function tryTurns(ctx: Context, patchAt: (turn: Rotation) => string): Promise<Rotation> {
   const trials: Trial[] = [];
   for (let turn = nextTurn(trials); turn !== undefined; turn = nextTurn(trials)) {
     if (turn !== 0) await ctx.device.images.redraw(patchAt(0), patchAt(turn), { ...PATCH, turn });
-    trials.push(judgeTrial(turn, await runModels(ctx, patchAt(turn), LANGUAGES)));
+    trials.push(judgeTrial(turn, await readPatch(ctx, patchAt(turn))));
   }
   return bestTurn(trials);
 }
