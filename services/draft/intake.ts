@@ -8,9 +8,9 @@ import type { Job } from "@/types/jobs";
 import type { Page } from "@/types/library";
 
 import type { Context } from "../context";
-import { INITIAL_RECIPE } from "../imaging";
+import { bitmapTurns, INITIAL_RECIPE } from "../imaging";
 import { requireSpace, withScratch, writeThenCommit } from "../storage";
-import { normalisePhoto, photoTurns } from "./photo";
+import { normalisePhoto } from "./photo";
 import { STEPS } from "./steps";
 import { draftPages, dropPages, folderOfPage, mirrorDraft } from "./store";
 
@@ -99,7 +99,7 @@ export function addPhotos(
   placement: Placement = {},
   { signal, onProgress }: Job = {},
 ): Promise<Intake> {
-  return photoTurns(ctx)(async () => {
+  return bitmapTurns(ctx)(async () => {
     const intake: Intake = { skipped: [], overLimit: 0 };
     for (const [done, file] of files.entries()) {
       throwIfCancelled(signal);
@@ -125,7 +125,7 @@ export function reopenPage(ctx: Context, page: Page & { imagePath: string }, rot
       kind: "saved",
       cleaned: !page.plain,
       photoPath,
-      photoSize: await photoTurns(ctx)(() => normalisePhoto(ctx, page.imagePath, photoPath)),
+      photoSize: await bitmapTurns(ctx)(() => normalisePhoto(ctx, page.imagePath, photoPath)),
       photoBytes: (await ctx.files.size(page.imagePath)) ?? 0,
       recipe: { ...UNFILTERED, rotation },
       steps: ["draw"],

@@ -1,9 +1,9 @@
 // Makes any photo one that the rest of the app can draw: an upright JPEG of bounded size.
 import { MB } from "@/constants/limits";
-import { createTurns, explain, Refusal } from "@/core/jobs";
+import { explain, Refusal } from "@/core/jobs";
 import type { Rotation, Size } from "@/types/geometry";
 
-import { type Context, perApp } from "../context";
+import type { Context } from "../context";
 import { requireSpace } from "../storage";
 
 /** An A4 sheet across three quarters of the frame keeps 220 dpi, in a bitmap under 40 MB. */
@@ -11,9 +11,6 @@ const PHOTO = { maxSide: 3500, quality: 0.92 };
 
 /** More than a photo of that size and quality takes. */
 const PHOTO_BYTES = 6 * MB;
-
-/** Whatever decodes a whole photo takes a turn here, so that one is in memory at a time. */
-export const photoTurns = perApp(createTurns);
 
 export async function normalisePhoto(ctx: Context, from: string, to: string): Promise<Size> {
   try {

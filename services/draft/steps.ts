@@ -6,7 +6,7 @@ import type { DraftPage, Step } from "@/types/draft";
 
 import type { Context } from "../context";
 import type { Queries } from "../database";
-import { encodeScan, renderPage } from "../imaging";
+import { bitmapTurns, encodeScan, renderPage } from "../imaging";
 import { findUprightTurn } from "../ocr";
 import { writeThenCommit } from "../storage";
 import { normalisePhoto, turnPicture } from "./photo";
@@ -16,6 +16,8 @@ export const STEPS: Step[] = ["normalise", "crop", "draw", "turn", "encode"];
 
 /** Sharp in a grid cell on a phone of three pixels to the point. */
 const PREVIEW = { maxSide: 640, quality: 0.8 };
+
+const ON_SCREEN = { priority: "screen" } as const;
 
 /** A page left on Original stays one JPEG, since ink cannot be told from uneven paper. */
 export function isPlain({ recipe, cleaned }: DraftPage): boolean {
@@ -45,7 +47,7 @@ function finish(
 function normalise(ctx: Context, page: DraftPage) {
   const photoPath = `${folderOfPage(page.id)}/photo.jpg`;
   return writeThenCommit(ctx, photoPath, async () => {
-    const photoSize = await normalisePhoto(ctx, page.photoPath, photoPath);
+    const photoSize = await bitmapTurns(ctx)(() => normalisePhoto(ctx, page.photoPath, photoPath));
     return (tx, drop) => {
       drop(page.photoPath);
       return finish(tx, page, "photoPath", () => ({ photoPath, photoSize }));
@@ -53,12 +55,12 @@ function normalise(ctx: Context, page: DraftPage) {
   });
 }
 
-async function crop({ db, engine }: Context, page: DraftPage) {
-  const { corners, blurred } = await engine
-    .call("findPage", { path: page.photoPath }, { priority: "screen" })
+async function crop(ctx: Context, page: DraftPage) {
+  const find = () => ctx.engine.call("findPage", { path: page.photoPath }, ON_SCREEN);
+  const { corners, blurred } = await bitmapTurns(ctx)(find)
     // Without the engine the photo stays whole, and can still be saved.
     .catch(() => ({ corners: null, blurred: false }));
-  await db.transaction((tx) =>
+  await ctx.db.transaction((tx) =>
     finish(tx, page, "photoPath", ({ recipe, chosen }) => ({
       foundCorners: corners,
       blurred,
@@ -71,7 +73,7 @@ function writePage(ctx: Context, { photoPath, recipe, drawing }: DraftPage, to: 
   // Turning the last drawing takes a fraction of the time, and none of the JS thread's.
   return drawing && isSame({ ...drawing.recipe, rotation: recipe.rotation }, recipe)
     ? turnPicture(ctx, drawing.path, to, addTurn(recipe.rotation, -drawing.recipe.rotation))
-    : renderPage(ctx, { photoPath, recipe, to });
+    : renderPage(ctx, { photoPath, recipe, to }, ON_SCREEN);
 }
 
 function draw(ctx: Context, page: DraftPage) {
@@ -90,7 +92,7 @@ function draw(ctx: Context, page: DraftPage) {
 
 async function turn(ctx: Context, page: DraftPage) {
   const wanted = !page.chosen.includes("rotation") && page.drawing;
-  const degrees = wanted ? await findUprightTurn(ctx, wanted.path, { priority: "screen" }) : 0;
+  const degrees = wanted ? await findUprightTurn(ctx, wanted.path, ON_SCREEN) : 0;
   await ctx.db.transaction((tx) =>
     finish(tx, page, "drawing", ({ recipe, chosen, steps }) =>
       degrees === 0 || chosen.includes("rotation")

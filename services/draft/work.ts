@@ -4,17 +4,13 @@ import type { DraftPage, FinishedPage, Step } from "@/types/draft";
 import type { Job } from "@/types/jobs";
 
 import type { Context } from "../context";
-import { photoTurns } from "./photo";
 import { nextReading } from "./reading";
 import { groupBySheet } from "./sheets";
 import { doNextStep } from "./steps";
 import { type Draft, draftStore, mirrorDraft, pagesOf } from "./store";
 
-/** The steps that decode the whole photo. */
-const PHOTO_LANE: Step[] = ["normalise", "crop", "draw"];
-
 /** Each lane takes one page at a time. They keep different threads busy, so they run together. */
-const LANES: Step[][] = [PHOTO_LANE, ["turn"], ["encode"]];
+const LANES: Step[][] = [["normalise", "crop"], ["draw"], ["turn"], ["encode"]];
 
 function nextIn(lane: Step[], { pages, problems }: Draft): DraftPage | undefined {
   return pages.find(({ id, steps }) => lane.includes(steps[0]) && !problems[id]);
@@ -47,8 +43,7 @@ function keepWorking(ctx: Context, next: () => (() => Promise<void>) | undefined
 /** From now on, each change of the draft sets the lanes going. */
 export function startWork(ctx: Context): void {
   for (const lane of LANES) {
-    const step = () => advance(ctx, lane);
-    const work = lane === PHOTO_LANE ? () => photoTurns(ctx)(step) : step;
+    const work = () => advance(ctx, lane);
     keepWorking(ctx, () => nextIn(lane, draftStore(ctx).getState()) && work);
   }
   keepWorking(ctx, () => nextReading(ctx));

@@ -6,7 +6,7 @@ import type { Size } from "@/types/geometry";
 
 import { type Context, perApp } from "../context";
 
-/** Whatever holds a full bitmap waits its turn here, so that only one is alive at a time. */
+/** Whatever decodes a whole photo waits its turn here, so that only one is alive at a time. */
 export const bitmapTurns = perApp(createTurns);
 
 export const sizeOf = (image: SkImage): Size => ({ width: image.width(), height: image.height() });

@@ -1,3 +1,4 @@
+export { bitmapTurns } from "./bitmaps";
 export { composeCard } from "./card";
 export { drawPage, drawStrokes } from "./draw";
 export { encodeScan } from "./encode";

@@ -8,7 +8,7 @@ import type { Recipe } from "@/types/recipe";
 
 import type { Context } from "../context";
 import { withScratch } from "../storage";
-import { loadImage } from "./bitmaps";
+import { bitmapTurns, loadImage } from "./bitmaps";
 import { drawPage } from "./draw";
 import { layOut } from "./layout";
 import { loadLight, measureLight } from "./light";
@@ -37,12 +37,11 @@ export function openPreview(
   signal?: AbortSignal,
 ): Promise<Scene> {
   return withScratch(ctx, async (folder) => {
-    const lighting = await measureLight(
-      ctx,
-      { path: photoPath, corners },
-      { priority: "screen", signal },
-    );
-    await ctx.device.images.redraw(photoPath, `${folder}/copy.jpg`, COPY);
+    const turn = { priority: "screen", signal } as const;
+    const lighting = await bitmapTurns(ctx)(async () => {
+      await ctx.device.images.redraw(photoPath, `${folder}/copy.jpg`, COPY);
+      return measureLight(ctx, { path: photoPath, corners }, turn);
+    }, turn);
     const photo = await loadImage(ctx, `${folder}/copy.jpg`);
     return { photo, photoSize, light: loadLight(lighting) };
   });

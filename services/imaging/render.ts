@@ -17,17 +17,16 @@ interface PageOrder {
   to: string;
 }
 
-export async function renderPage(
+export function renderPage(
   ctx: Context,
   { photoPath, recipe, to }: PageOrder,
   turn?: Turn,
 ): Promise<Size> {
-  const lighting =
-    recipe.filter === "original"
-      ? EVEN_LIGHT
-      : await measureLight(ctx, { path: photoPath, corners: recipe.corners }, turn);
-
   return bitmapTurns(ctx)(async () => {
+    const lighting =
+      recipe.filter === "original"
+        ? EVEN_LIGHT
+        : await measureLight(ctx, { path: photoPath, corners: recipe.corners }, turn);
     const photo = await loadImage(ctx, photoPath);
     const scene = { photo, photoSize: sizeOf(photo), light: loadLight(lighting) };
     const layout = layOut(scene.photoSize, recipe);

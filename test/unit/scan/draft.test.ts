@@ -98,9 +98,12 @@ test("a scan that is discarded while it is worked on leaves nothing", async () =
   await addShot(ctx, photo(1));
   await writing.reached;
   await discardDraft(ctx);
+  const { remove } = device.files;
+  const tidied = new Promise((resolve) => {
+    device.files.remove = (path) => remove(path).then(resolve);
+  });
   writing.release();
-  // Waits its turn behind the step that was under way.
-  await addPhotos(ctx, []);
+  await tidied;
 
   expect(idsOf(ctx)).toEqual([]);
   expect(await ctx.files.list("draft")).toEqual([]);
@@ -118,7 +121,7 @@ test("only one whole photo is decoded at a time", async () => {
     };
   };
   count(device.images, "redraw", (from) => /(shot|photo)\.jpg$/.test(from));
-  count(ctx.engine, "call", (name) => name === "findPage");
+  count(ctx.engine, "call", (name) => name === "findPage" || name === "measureLight");
   await Promise.all([
     addShot(ctx, photo(1)),
     addShot(ctx, photo(2)),
