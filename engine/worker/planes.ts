@@ -35,30 +35,39 @@ export function invert(plane: Plane): Plane {
   return inverse;
 }
 
-/** Without a branch, which grain would make the processor guess wrong half the time. */
-const larger = (a: number, b: number) => a - ((a - b) & ((a - b) >> 31));
+const TOP_BITS = 0x80808080 | 0;
 
-/** The largest value within `radius`. Each pass triples the reach, so a wide one costs little. */
-export function dilate(plane: Plane, { width, height }: Size, radius: number): Plane {
-  const [result, across] = [plane.slice(), new Uint8Array(plane.length)];
-  for (let reach = 0; reach < radius;) {
-    const step = Math.min(2 * reach + 1, radius - reach);
-    for (let row = 0; row < plane.length; row += width) {
-      const last = row + width - 1;
-      for (let at = row; at <= last; at++) {
-        const sides = larger(result[Math.max(at - step, row)], result[Math.min(at + step, last)]);
-        across[at] = larger(result[at], sides);
-      }
-    }
-    for (let y = 0; y < height; y++) {
-      const [up, down] = [width * Math.min(step, y), width * Math.min(step, height - 1 - y)];
-      for (let at = y * width, end = at + width; at < end; at++) {
-        result[at] = larger(across[at], larger(across[at - up], across[at + down]));
-      }
-    }
-    reach += step;
+/** The larger of each of four pairs of bytes, with no branch for grain to make the processor miss. */
+function largerBytes(a: number, b: number): number {
+  const byLowBits = (a | TOP_BITS) - (b & ~TOP_BITS);
+  const fromA = Math.imul((((a & ~b) | (~(a ^ b) & byLowBits)) & TOP_BITS) >>> 7, 255);
+  return (a & fromA) | (b & ~fromA);
+}
+
+/** Each byte becomes the larger of itself and the one `ahead` of it. */
+function takeLarger(bytes: DataView, ahead: number): void {
+  for (let at = 0, last = bytes.byteLength - ahead - 4; at <= last; at += 4) {
+    const larger = largerBytes(bytes.getInt32(at, true), bytes.getInt32(at + ahead, true));
+    bytes.setInt32(at, larger, true);
   }
-  return result;
+}
+
+/** The largest value within `radius`. Each pass doubles the span, so a wide one costs little. */
+export function dilate(plane: Plane, { width, height }: Size, radius: number): Plane {
+  // In a frame of zeros, no edge needs a test.
+  const [stride, span] = [width + 2 * radius, 2 * radius + 1];
+  const framed = new Uint8Array(stride * (height + 2 * radius) + 4);
+  for (let y = 0; y < height; y++) {
+    framed.set(plane.subarray(y * width, (y + 1) * width), (y + radius) * stride + radius);
+  }
+  const bytes = new DataView(framed.buffer);
+  for (let covered = 1; covered < span; covered *= 2) {
+    const step = Math.min(covered, span - covered);
+    takeLarger(bytes, step);
+    takeLarger(bytes, step * stride);
+  }
+  for (let y = 1; y < height; y++) framed.copyWithin(y * width, y * stride, y * stride + width);
+  return framed.slice(0, plane.length);
 }
 
 /** The smallest value within `radius`. */
@@ -85,14 +94,18 @@ export function sharesOf(length: number, count: number): Int32Array {
 export function shrink(plane: Plane, from: Size, to: Size): Float32Array {
   const [columns, rows] = [sharesOf(from.width, to.width), sharesOf(from.height, to.height)];
   const sums = new Float32Array(to.width * to.height);
-  const counts = new Uint16Array(sums.length);
+  const [across, down] = [new Uint16Array(to.width), new Uint16Array(to.height)];
+  for (const column of columns) across[column]++;
+  for (const row of rows) down[row]++;
   for (let y = 0, at = 0; y < from.height; y++) {
     for (let x = 0, row = rows[y] * to.width; x < from.width; x++, at++) {
       sums[row + columns[x]] += plane[at];
-      counts[row + columns[x]]++;
     }
   }
-  return sums.map((sum, at) => sum / counts[at]);
+  for (let y = 0, at = 0; y < to.height; y++) {
+    for (let x = 0; x < to.width; x++, at++) sums[at] /= across[x] * down[y];
+  }
+  return sums;
 }
 
 /** The value that this share of the values lies below. There must be some. */

@@ -4,7 +4,12 @@ import type { Size } from "@/types/geometry";
 import { inCells, type Plane } from "../planes";
 
 /** Changes `values` wherever `known` is 0. With nothing known, they all become `fallback`. */
-export function fillGaps(values: Float32Array, known: Plane, size: Size, fallback: number): void {
+export function fillGaps(
+  values: Float32Array | Plane,
+  known: Plane,
+  size: Size,
+  fallback: number,
+): void {
   const { width, height } = size;
   if (values.length === 1) return void (values[0] = known[0] ? values[0] : fallback);
 

@@ -11,7 +11,11 @@ import { measureLight } from "./light";
 const bytesOf = ({ ground, inks }: Layers) =>
   inks.reduce((sum, ink) => sum + ink.bytes.length, ground?.bytes.length ?? 0);
 
-async function encodePage(page: ImageBitmap, input: EncodeInput, task: Task): Promise<EncodedPage> {
+export async function encodePage(
+  page: ImageBitmap,
+  input: Omit<EncodeInput, "path">,
+  task: Task,
+): Promise<EncodedPage> {
   const { to, plain, level = 0, maxBytes = Infinity } = input;
   const layers = await (plain ? encodePlain : encodeLayers)(page, encodingAt(level));
   if (bytesOf(layers) > maxBytes && level < LAST_RESORT) {

@@ -23,12 +23,7 @@ export function liftInk(pixels: ImageData, mask: Mask): Planes {
   const inked = new Uint8Array(size.width * size.height);
   eachInkPixel(mask, (_, x, y) => (inked[rows[y] * size.width + columns[x]] = 255));
   const clear = invert(dilate(inked, size, Math.ceil(FRINGE * longerSide(size))));
-  const values = new Float32Array(inked.length);
-  for (const channel of channels) {
-    for (let at = 0; at < values.length; at++) values[at] = channel[at];
-    fillGaps(values, clear, size, 255);
-    for (let at = 0; at < values.length; at++) channel[at] = values[at];
-  }
+  for (const channel of channels) fillGaps(channel, clear, size, 255);
   const [red, green, blue] = channels;
   for (let at = 0; at < red.length; at++) {
     if (Math.min(red[at], green[at], blue[at]) > RIPPLE) red[at] = green[at] = blue[at] = 255;

@@ -21,7 +21,10 @@ export interface Survey {
 
 /** Counts the cells that lie in a crowd, as those of writing do and those of a ruled line do not. */
 function countCrowded(marked: Plane, grid: Size): number {
-  return blur(marked, grid, 2).filter((share, at) => marked[at] && share > 0.45).length;
+  const shares = blur(marked, grid, 2);
+  let count = 0;
+  for (let at = 0; at < shares.length; at++) if (marked[at] && shares[at] > 0.45) count++;
+  return count;
 }
 
 export function surveyPage(pixels: ImageData): Survey {
