@@ -15,6 +15,7 @@ import type { Rect, Size } from "@/types/geometry";
 import type { Context } from "../context";
 import { withScratch } from "../storage";
 import { bitmapTurns, loadImage, sizeOf } from "./bitmaps";
+import { drawInForeground } from "./foreground";
 import { writeDrawing } from "./offscreen";
 
 const DPI = 400;
@@ -85,7 +86,7 @@ export function composeCard(
     return { size, picture: { x: (A4.width - w) / 2, y: points(TOP), w, h } };
   }
 
-  return bitmapTurns(ctx)(() =>
-    withScratch(ctx, compose).finally(() => images.forEach((image) => image.dispose())),
-  );
+  const attempt = () =>
+    withScratch(ctx, compose).finally(() => images.splice(0).forEach((image) => image.dispose()));
+  return bitmapTurns(ctx)(() => drawInForeground(ctx.device.system, attempt));
 }

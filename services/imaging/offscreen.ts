@@ -10,7 +10,6 @@ import {
   type SkSurface,
 } from "@shopify/react-native-skia";
 
-import type { System } from "@/types/device";
 import type { Size } from "@/types/geometry";
 
 import type { Context } from "../context";
@@ -46,20 +45,6 @@ function encode(image: SkImage): Uint8Array {
   return image.encodeToBytes(ImageFormat.JPEG, PAGE_QUALITY);
 }
 
-/** iOS drops GPU work from the background, and the surface would give the last page back. */
-async function rasteriseInForeground(system: System, picture: SkPicture, { width, height }: Size) {
-  for (;;) {
-    if (system.inForeground()) {
-      const drawn = await system.offThread(rasterise, picture, width, height);
-      if (system.inForeground()) return drawn;
-      drawn.dispose();
-    }
-    await new Promise<void>((resume) => {
-      const stop = system.onForegroundChange(() => resume(stop()));
-    });
-  }
-}
-
 export async function writeDrawing(
   { device: { system }, files }: Context,
   { to, size }: { to: string; size: Size },
@@ -68,6 +53,8 @@ export async function writeDrawing(
   const recorder = Skia.PictureRecorder();
   draw(recorder.beginRecording(Skia.XYWHRect(0, 0, size.width, size.height)));
   const picture = recorder.finishRecordingAsPicture();
-  const drawn = await rasteriseInForeground(system, picture, size).finally(() => picture.dispose());
+  const drawn = await system
+    .offThread(rasterise, picture, size.width, size.height)
+    .finally(() => picture.dispose());
   await files.write(to, await system.offThread(encode, drawn).finally(() => drawn.dispose()));
 }
