@@ -2,6 +2,8 @@
 import { Refusal } from "@/core/jobs";
 import type { Size } from "@/types/geometry";
 
+export type Drawable = ImageBitmap | OffscreenCanvas;
+
 /** Decodes a picture, upright by its EXIF tag, and frees it once `work` is done. */
 export async function withBitmap<Result>(
   file: Blob,
@@ -24,17 +26,21 @@ function createContext({ width, height }: Size): OffscreenCanvasRenderingContext
 }
 
 /** The bitmap's pixels, resampled to the given size. */
-export function readPixels(bitmap: ImageBitmap, { width, height }: Size = bitmap): ImageData {
+export function readPixels(bitmap: Drawable, { width, height }: Size = bitmap): ImageData {
   const context = createContext({ width, height });
   context.imageSmoothingQuality = "high";
   context.drawImage(bitmap, 0, 0, width, height);
   return context.getImageData(0, 0, width, height);
 }
 
-/** `quality` runs from 0 to 1. */
-export async function encodeJpeg(pixels: ImageData, quality: number): Promise<Uint8Array> {
+export function canvasOf(pixels: ImageData): OffscreenCanvas {
   const context = createContext(pixels);
   context.putImageData(pixels, 0, 0);
-  const blob = await context.canvas.convertToBlob({ type: "image/jpeg", quality });
+  return context.canvas;
+}
+
+/** `quality` runs from 0 to 1. */
+export async function encodeJpeg(pixels: ImageData, quality: number): Promise<Uint8Array> {
+  const blob = await canvasOf(pixels).convertToBlob({ type: "image/jpeg", quality });
   return new Uint8Array(await blob.arrayBuffer());
 }

@@ -3,7 +3,7 @@ import { encodingAt, LAST_RESORT } from "@/constants/encodings";
 import { wholeQuad } from "@/core/geometry/quads";
 import type { EncodedPage, EncodeInput, ImagingCalls } from "@/types/calls/imaging";
 
-import { withBitmap } from "../pixels";
+import { type Drawable, withBitmap } from "../pixels";
 import type { Handlers, Task } from "../task";
 import { encodeLayers, encodePlain, type Layers } from "./encode";
 import { measureLight } from "./light";
@@ -12,7 +12,7 @@ const bytesOf = ({ ground, inks }: Layers) =>
   inks.reduce((sum, ink) => sum + ink.bytes.length, ground?.bytes.length ?? 0);
 
 export async function encodePage(
-  page: ImageBitmap,
+  page: Drawable,
   input: Omit<EncodeInput, "path">,
   task: Task,
 ): Promise<EncodedPage> {

@@ -9,7 +9,7 @@ import { isBlank, liftInk } from "./ground";
 import { sortInks } from "./inks";
 import { cutMask } from "./mask";
 import { type Survey, surveyPage } from "./survey";
-import { encodeJpeg, readPixels } from "../../pixels";
+import { type Drawable, encodeJpeg, readPixels } from "../../pixels";
 import { interleave } from "../../planes";
 
 /** Below this share of `plainSide`, strokes are a pixel wide and need their greys to be read. */
@@ -43,7 +43,7 @@ function groundSideFor({ counts }: Survey, encoding: Encoding): number {
 }
 
 export async function encodePlain(
-  page: ImageBitmap,
+  page: Drawable,
   { plainSide, quality }: Encoding,
 ): Promise<Layers> {
   const size = shrinkTo(page, plainSide);
@@ -53,7 +53,7 @@ export async function encodePlain(
   };
 }
 
-export async function encodeLayers(page: ImageBitmap, encoding: Encoding): Promise<Layers> {
+export async function encodeLayers(page: Drawable, encoding: Encoding): Promise<Layers> {
   if (longerSide(page) < TOO_SMALL * encoding.plainSide) return encodePlain(page, encoding);
   const size = scaleTo(page, maskSideFor(longerSide(page), encoding));
   const pixels = readPixels(page, size);
