@@ -1,15 +1,5 @@
 // The photo with the crop over it: what is cut off is dimmed.
-import {
-  Canvas,
-  FillType,
-  FilterMode,
-  Group,
-  Image,
-  MipmapMode,
-  Path,
-  Points,
-  Skia,
-} from "@shopify/react-native-skia";
+import { Canvas, FillType, Path, Points, Skia } from "@shopify/react-native-skia";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
@@ -24,9 +14,8 @@ import type { Board } from "./board";
 import { gripPoint, GRIPS } from "./grips";
 import { Handle } from "./Handle";
 import { Loupe } from "./Loupe";
+import { Photo } from "./Photo";
 import { type GripEvents, useGripDrag } from "./useGripDrag";
-
-const SMOOTH = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
 interface Props extends GripEvents {
   scene: Scene;
@@ -56,11 +45,7 @@ export function CropCanvas({ scene, board, shown, grip, ...events }: Props) {
     return held && gripPoint(quad.get(), held.grip);
   });
 
-  const photo = (
-    <Group matrix={board.matrix}>
-      <Image image={scene.photo} {...scene.photoSize} fit="fill" sampling={SMOOTH} />
-    </Group>
-  );
+  const photo = <Photo scene={scene} board={board} />;
   return (
     <GestureDetector gesture={gesture}>
       <View accessible role="img" aria-label={t("crop.photo")} style={styles.fill}>
