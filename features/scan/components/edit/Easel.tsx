@@ -75,7 +75,8 @@ export function Easel({ scene, frame, recipe, tools, onStrokes, onColour }: Prop
   return (
     <>
       <ZoomFrame zoom={zoom} {...touch}>
-        <Canvas style={styles.fill}>
+        {/* In P3, an iPhone's default, Skia takes the lighting for a colour and blanks pictures. */}
+        <Canvas colorSpace="srgb" style={styles.fill}>
           <Group transform={transform}>
             <Picture picture={page} />
             <Picture picture={wet} />
