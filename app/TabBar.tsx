@@ -3,6 +3,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { Bar } from "@/components/Bar";
 import { Gradient } from "@/components/Gradient";
 import { Icon, type IconName } from "@/components/Icon";
 import { Text } from "@/components/Text";
@@ -26,7 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     borderColor: colors.border,
   };
   return (
-    <View role="tablist" style={[styles.bar, frame]}>
+    <Bar role="tablist" style={[styles.bar, frame]}>
       {state.routes.map((route, at) => {
         const name = route.name as keyof TabRoutes;
         const active = at === state.index;
@@ -54,14 +55,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               size={12}
               weight={active ? "bold" : "regular"}
               color={active ? colors.primary : colors.softText}
-              maxFontSizeMultiplier={1.4}
             >
               {t(`tabs.${name}`)}
             </Text>
           </Touchable>
         );
       })}
-    </View>
+    </Bar>
   );
 }
 

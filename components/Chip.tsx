@@ -13,17 +13,36 @@ interface Props extends TouchableProps {
   label: string;
   icon?: IconName;
   chosen?: boolean;
+  /** Shares its row evenly, with less room at its sides where the row is short. */
+  stretchy?: boolean;
   /** "radio" for one of several, "checkbox" for any of several, "button" for an action. */
   role?: "radio" | "checkbox" | "button";
 }
 
-export function Chip({ label, icon, chosen = false, role = "radio", ...rest }: Props) {
+export function Chip({
+  label,
+  icon,
+  chosen = false,
+  stretchy,
+  role = "radio",
+  style,
+  ...rest
+}: Props) {
   const { colors } = useTheme();
   const color = chosen ? colors.onPrimary : colors.onPrimaryTint;
   return (
-    <Touchable role={role} aria-checked={role === "button" ? undefined : chosen} {...rest}>
+    <Touchable
+      role={role}
+      aria-checked={role === "button" ? undefined : chosen}
+      {...rest}
+      style={[stretchy && styles.stretchy, style]}
+    >
       <View
-        style={[styles.chip, { backgroundColor: chosen ? colors.primary : colors.primaryTint }]}
+        style={[
+          styles.chip,
+          stretchy && styles.tight,
+          { backgroundColor: chosen ? colors.primary : colors.primaryTint },
+        ]}
       >
         {icon && <Icon name={icon} size={15} color={color} />}
         <Text size={13} weight="semibold" color={color} numberOfLines={1} style={styles.label}>
@@ -68,8 +87,10 @@ const styles = StyleSheet.create({
     borderRadius: 20,
     paddingHorizontal: 12,
   },
+  stretchy: { flexGrow: 1 },
+  tight: { paddingHorizontal: 6 },
   label: { maxWidth: 220 },
   scroller: { flexGrow: 0, flexShrink: 0 },
-  row: { gap: SPACE.sm, paddingHorizontal: GUTTER },
+  row: { flexGrow: 1, gap: 6, paddingHorizontal: GUTTER },
   group: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.sm },
 });

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACE } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
+import { Bar } from "./Bar";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -38,7 +39,7 @@ export function FlatHeader({ title, subtitle, onBack, titleAction, actions }: Pr
     </>
   );
   return (
-    <View
+    <Bar
       style={[styles.bar, { paddingTop, backgroundColor: colors.card, borderColor: colors.border }]}
     >
       <IconButton icon="arrow-left" label={t("common.back")} onPress={onBack} />
@@ -54,7 +55,7 @@ export function FlatHeader({ title, subtitle, onBack, titleAction, actions }: Pr
         <View style={styles.titles}>{titles}</View>
       )}
       {actions}
-    </View>
+    </Bar>
   );
 }
 

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
+import { Bar } from "./Bar";
 import type { ButtonProps } from "./Button";
 import { ButtonRow } from "./ButtonRow";
 
@@ -12,7 +13,7 @@ export function Footer({ buttons }: { buttons: ButtonProps[] }) {
   const { colors } = useTheme();
   const paddingBottom = useSafeAreaInsets().bottom + 12;
   return (
-    <View
+    <Bar
       style={[
         styles.footer,
         { paddingBottom, backgroundColor: colors.card, borderColor: colors.border },
@@ -21,7 +22,7 @@ export function Footer({ buttons }: { buttons: ButtonProps[] }) {
       <View style={styles.column}>
         <ButtonRow buttons={buttons} />
       </View>
-    </View>
+    </Bar>
   );
 }
 

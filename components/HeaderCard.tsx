@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { COLUMN, FIXED, GUTTER, SHADOWS, SPACE, TARGET } from "@/constants/theme";
 
+import { Bar } from "./Bar";
 import { Gradient } from "./Gradient";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -24,7 +25,7 @@ export function HeaderCard({ title, subtitle, onBack, actions, children }: Props
   const { t } = useTranslation();
   const marginTop = useSafeAreaInsets().top + SPACE.sm;
   return (
-    <View style={styles.column}>
+    <Bar style={styles.column}>
       <Gradient kind="header" style={[styles.card, { marginTop }]}>
         <View style={styles.row}>
           {onBack && (
@@ -44,7 +45,7 @@ export function HeaderCard({ title, subtitle, onBack, actions, children }: Props
         </View>
         {children}
       </Gradient>
-    </View>
+    </Bar>
   );
 }
 

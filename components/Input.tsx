@@ -1,10 +1,11 @@
 // The bare text input inside every field.
-import type { Ref } from "react";
+import { type Ref, useContext } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { TARGET } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
+import { TypeLimit } from "./Bar";
 import { typeFor } from "./fonts";
 
 export interface InputProps extends TextInputProps {
@@ -16,6 +17,7 @@ export interface InputProps extends TextInputProps {
 
 export function Input({ label, style, ...rest }: InputProps) {
   const { colors, dark } = useTheme();
+  const limit = useContext(TypeLimit);
   const { fontFamily, fontSize } = typeFor(rest.value || (rest.placeholder ?? ""), 16, "regular");
   return (
     <TextInput
@@ -24,6 +26,7 @@ export function Input({ label, style, ...rest }: InputProps) {
       cursorColor={colors.primary}
       keyboardAppearance={dark ? "dark" : "light"}
       autoComplete="off"
+      maxFontSizeMultiplier={limit}
       {...rest}
       style={[styles.input, { fontFamily, fontSize, color: colors.text }, style]}
     />

@@ -10,6 +10,7 @@ import { useTheme } from "@/hooks/useTheme";
 import { say } from "@/services/language";
 import { continueReading, stopReading } from "@/services/ocr";
 
+import { Bar } from "./Bar";
 import { Button } from "./Button";
 import { Card } from "./Card";
 import { IconButton } from "./IconButton";
@@ -38,7 +39,7 @@ export function ReadingBar({ documentId, bottom = 12 }: Props) {
     : say(reading.reason ?? { key: "text.finishedKept" });
   const act = running ? stopReading : continueReading;
   return (
-    <View style={[styles.place, { bottom }]}>
+    <Bar style={[styles.place, { bottom }]}>
       <Card style={[styles.bar, { borderColor: dark ? colors.outline : colors.border }]}>
         <View style={styles.words}>
           <Text size={14} weight="semibold" aria-live="polite">
@@ -61,7 +62,7 @@ export function ReadingBar({ documentId, bottom = 12 }: Props) {
           <IconButton icon="close" label={t("text.hideBar")} onPress={() => setClosed(true)} />
         )}
       </Card>
-    </View>
+    </Bar>
   );
 }
 

@@ -1,9 +1,10 @@
 // All text, in the bundled face that suits its script.
-import { Children, type ReactNode, isValidElement } from "react";
+import { Children, isValidElement, type ReactNode, useContext } from "react";
 import { Text as NativeText, type TextProps } from "react-native";
 
 import { useTheme } from "@/hooks/useTheme";
 
+import { TypeLimit } from "./Bar";
 import { typeFor, type Weight } from "./fonts";
 
 interface Props extends TextProps {
@@ -31,9 +32,10 @@ export function Text({
   ...rest
 }: Props) {
   const { colors } = useTheme();
+  const limit = useContext(TypeLimit);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={limit}
       // On a phone, only a View knows aria-live by that name.
       accessibilityLiveRegion={rest["aria-live"] === "polite" ? "polite" : undefined}
       {...rest}

@@ -1,6 +1,6 @@
 // A question or a short form in the middle of the screen. A stray tap outside does not close it.
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SPACE } from "@/constants/theme";
@@ -9,6 +9,7 @@ import type { ButtonProps } from "../Button";
 import { ButtonRow } from "../ButtonRow";
 import { Text } from "../Text";
 import { Scrim } from "./Scrim";
+import { Bar } from "../Bar";
 
 interface Props {
   title: string;
@@ -36,9 +37,9 @@ export function Dialog({ title, text, buttons, onClose, children }: Props) {
         {text !== undefined && <Text soft>{text}</Text>}
         {children}
       </ScrollView>
-      <View style={styles.buttons}>
+      <Bar style={styles.buttons}>
         <ButtonRow buttons={buttons} />
-      </View>
+      </Bar>
     </Scrim>
   );
 }
@@ -46,6 +47,6 @@ export function Dialog({ title, text, buttons, onClose, children }: Props) {
 const styles = StyleSheet.create({
   place: { alignItems: "center", justifyContent: "center", paddingHorizontal: SPACE.md },
   panel: { width: "100%", maxWidth: 400, borderRadius: 16 },
-  body: { gap: 12, padding: 20 },
-  buttons: { padding: 20, paddingTop: 0 },
+  body: { gap: 12, padding: 20, paddingBottom: SPACE.sm },
+  buttons: { padding: 20, paddingTop: 12 },
 });

@@ -12,6 +12,7 @@ import { ButtonRow } from "../ButtonRow";
 import { IconButton } from "../IconButton";
 import { Text } from "../Text";
 import { Scrim } from "./Scrim";
+import { Bar } from "../Bar";
 
 interface Props {
   title: string;
@@ -33,19 +34,19 @@ export function Sheet({ title, buttons, onClose, children }: Props) {
       panel={[styles.panel, { paddingBottom }]}
     >
       <View style={[styles.handle, { backgroundColor: colors.border }]} />
-      <View style={styles.header}>
+      <Bar style={styles.header}>
         <Text role="heading" size={20} weight="bold" numberOfLines={2} style={styles.title}>
           {title}
         </Text>
         <IconButton icon="close" label={t("common.close")} onPress={onClose} />
-      </View>
+      </Bar>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
         {children}
       </ScrollView>
       {buttons && (
-        <View style={styles.body}>
+        <Bar style={[styles.body, styles.buttons]}>
           <ButtonRow buttons={buttons} />
-        </View>
+        </Bar>
       )}
     </Scrim>
   );
@@ -58,4 +59,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", padding: SPACE.sm, paddingLeft: 20 },
   title: { flex: 1 },
   body: { gap: 10, paddingHorizontal: 20, paddingBottom: SPACE.md },
+  buttons: { paddingTop: SPACE.sm },
 });

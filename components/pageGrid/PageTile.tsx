@@ -12,6 +12,7 @@ import { type MenuItem, showMenu } from "../overlay";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 import { PagePicture, type Picture } from "./PagePicture";
+import { Bar } from "../Bar";
 
 export interface Tile {
   id: string;
@@ -42,11 +43,11 @@ export function PageTile({ label, picture, selected, flag, menu, ...on }: Tile) 
           style={styles.picture}
         >
           <PagePicture {...picture} />
-          <View style={styles.number}>
-            <Text size={12} weight="semibold" color={FIXED.white} maxFontSizeMultiplier={1.4}>
+          <Bar style={styles.number}>
+            <Text size={12} weight="semibold" color={FIXED.white}>
               {label}
             </Text>
-          </View>
+          </Bar>
           {selected && (
             <View style={[styles.tick, { backgroundColor: colors.primary }]}>
               <Icon name="check" size={18} color={colors.onPrimary} />

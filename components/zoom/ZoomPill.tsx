@@ -1,12 +1,13 @@
 // The buttons that do what a pinch does. They float at the foot of a zoom frame.
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { FIXED, SPACE, TARGET } from "@/constants/theme";
 
 import { IconButton } from "../IconButton";
 import { MAX_ZOOM } from "./pose";
+import { Bar } from "../Bar";
 
 /** Four presses go from the whole width to the closest look. */
 const STEP = 1.5;
@@ -21,7 +22,7 @@ interface Props {
 export function ZoomPill({ scale, onScale, children }: Props) {
   const { t } = useTranslation();
   return (
-    <View style={styles.pill}>
+    <Bar style={styles.pill}>
       <IconButton
         icon="magnify-minus-outline"
         label={t("viewer.zoomOut")}
@@ -37,7 +38,7 @@ export function ZoomPill({ scale, onScale, children }: Props) {
         disabled={scale >= MAX_ZOOM}
         onPress={() => onScale(scale * STEP)}
       />
-    </View>
+    </Bar>
   );
 }
 

@@ -1,6 +1,8 @@
 // A row of equal tiles, each an icon over its label.
+import { useContext } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { TypeLimit } from "@/components/Bar";
 import { Icon } from "@/components/Icon";
 import type { MenuItem } from "@/components/overlay";
 import { Text } from "@/components/Text";
@@ -18,7 +20,8 @@ const LARGE_TYPE = 1.3;
 
 export function ActionTiles({ actions, onChoose }: Props) {
   const { colors } = useTheme();
-  const flexBasis = useWindowDimensions().fontScale > LARGE_TYPE ? "40%" : "20%";
+  const growth = Math.min(useWindowDimensions().fontScale, useContext(TypeLimit));
+  const flexBasis = growth > LARGE_TYPE ? "40%" : "20%";
   return (
     <View style={styles.row}>
       {actions.map((action) => {

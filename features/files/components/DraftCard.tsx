@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
+import { Bar } from "@/components/Bar";
 import { ButtonRow } from "@/components/ButtonRow";
 import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
@@ -39,25 +40,27 @@ export function DraftCard() {
   }
 
   return (
-    <Card style={[styles.card, { borderColor: colors.primary }]}>
-      <View style={styles.row}>
-        <View style={[styles.tile, { backgroundColor: colors.primaryTint }]}>
-          <Icon name="line-scan" color={colors.primary} />
+    <Bar>
+      <Card style={[styles.card, { borderColor: colors.primary }]}>
+        <View style={styles.row}>
+          <View style={[styles.tile, { backgroundColor: colors.primaryTint }]}>
+            <Icon name="line-scan" color={colors.primary} />
+          </View>
+          <View accessible style={styles.words}>
+            <Text weight="semibold">{t("files.draft.title")}</Text>
+            <Text size={13} soft>
+              {t("files.draft.waiting", { count })}
+            </Text>
+          </View>
         </View>
-        <View accessible style={styles.words}>
-          <Text weight="semibold">{t("files.draft.title")}</Text>
-          <Text size={13} soft>
-            {t("files.draft.waiting", { count })}
-          </Text>
-        </View>
-      </View>
-      <ButtonRow
-        buttons={[
-          { label: t("common.discard"), onPress: () => attempt(discard) },
-          { label: t("files.draft.continue"), onPress: goOn },
-        ]}
-      />
-    </Card>
+        <ButtonRow
+          buttons={[
+            { label: t("common.discard"), onPress: () => attempt(discard) },
+            { label: t("files.draft.continue"), onPress: goOn },
+          ]}
+        />
+      </Card>
+    </Bar>
   );
 }
 

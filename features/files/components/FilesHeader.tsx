@@ -35,7 +35,7 @@ export function FilesHeader({ bare }: { bare: boolean }) {
       />
       <Touchable onPress={importPdfs} style={styles.import}>
         <Icon name="plus" size={20} color={FIXED.barActive} />
-        <Text size={14} weight="semibold" color={FIXED.barActive} maxFontSizeMultiplier={1.3}>
+        <Text size={14} weight="semibold" color={FIXED.barActive}>
           {t("import.action")}
         </Text>
       </Touchable>

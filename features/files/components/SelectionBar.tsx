@@ -2,6 +2,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { Bar } from "@/components/Bar";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
@@ -38,23 +39,25 @@ export function SelectionBar({ view }: { view: Listed }) {
   }
 
   return (
-    <Card style={[styles.bar, { borderColor: colors.outline }]}>
-      <View style={styles.top}>
-        <IconButton
-          icon="close"
-          label={t("files.endSelection")}
-          onPress={() => endSelection(ctx)}
+    <Bar>
+      <Card style={[styles.bar, { borderColor: colors.outline }]}>
+        <View style={styles.top}>
+          <IconButton
+            icon="close"
+            label={t("files.endSelection")}
+            onPress={() => endSelection(ctx)}
+          />
+          <Text weight="bold" aria-live="polite" style={styles.count}>
+            {t("files.selected", { documents: selected.length })}
+          </Text>
+          <Button kind="plain" label={t("files.selectAll")} onPress={() => attempt(selectAll)} />
+        </View>
+        <ActionTiles
+          actions={selectionActions(reach, selected)}
+          onChoose={(action) => alone(() => attempt(async () => action.onPress()))}
         />
-        <Text weight="bold" aria-live="polite" style={styles.count}>
-          {t("files.selected", { documents: selected.length })}
-        </Text>
-        <Button kind="plain" label={t("files.selectAll")} onPress={() => attempt(selectAll)} />
-      </View>
-      <ActionTiles
-        actions={selectionActions(reach, selected)}
-        onChoose={(action) => alone(() => attempt(async () => action.onPress()))}
-      />
-    </Card>
+      </Card>
+    </Bar>
   );
 }
 

@@ -3,6 +3,7 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { Bar } from "@/components/Bar";
 import { Segments } from "@/components/Segments";
 import { Text } from "@/components/Text";
 import { MAX_SCAN_PAGES } from "@/constants/limits";
@@ -51,7 +52,7 @@ export function LiveCamera({
   const aim = placement.card ? (hasFront ? "scan.aimBack" : "scan.aimFront") : "scan.aim";
 
   return (
-    <>
+    <Bar style={styles.fill}>
       <TopBar torch={torch} onTorch={setTorch} onClose={onClose}>
         {retaking ? (
           <Text role="heading" size={16} weight="semibold" centred>
@@ -72,6 +73,7 @@ export function LiveCamera({
       <Viewfinder
         counter={retaking ? undefined : t("common.pages", { count: sheets.length })}
         shots={presses}
+        card={placement.card}
       >
         <Preview ref={camera} torch={torch} onReady={() => setReady(true)} onError={onBroken} />
       </Viewfinder>
@@ -89,11 +91,12 @@ export function LiveCamera({
         // Leaving releases the camera, which would lose a shot that is still being taken.
         done={retaking ? undefined : { disabled: pages.length === 0 || shooting, onPress: onDone }}
       />
-    </>
+    </Bar>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   hint: { paddingHorizontal: SPACE.md, paddingVertical: 6 },
   strip: { height: STRIP_HEIGHT },
 });

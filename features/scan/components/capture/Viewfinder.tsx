@@ -3,8 +3,8 @@ import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useSharedValue, withSequence, withTiming } from "react-native-reanimated";
 
-import { Pill } from "@/components/Pill";
-import { FIXED, SPACE } from "@/constants/theme";
+import { Text } from "@/components/Text";
+import { FIXED, SHADOWS, SPACE } from "@/constants/theme";
 import { fitInto, wholeOf } from "@/core/geometry/rects";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -14,10 +14,12 @@ interface Props {
   counter?: string;
   /** The frame flashes whenever this grows, unless animations are reduced. */
   shots: number;
+  /** Outlines where an ID card should lie. */
+  card?: boolean;
   children: ReactNode;
 }
 
-export function Viewfinder({ counter, shots, children }: Props) {
+export function Viewfinder({ counter, shots, card, children }: Props) {
   const { duration, reduceMotion } = useTheme();
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const { w: width, h: height } = fitInto(SENSOR, wholeOf(room));
@@ -31,12 +33,19 @@ export function Viewfinder({ counter, shots, children }: Props) {
   return (
     <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
       <View style={[styles.frame, { width, height }]}>
-        {width > 0 && children}
+        <View style={StyleSheet.absoluteFill}>{width > 0 && children}</View>
         <Animated.View
           testID="shutter-flash"
           style={[StyleSheet.absoluteFill, styles.flash, { opacity }]}
         />
-        {counter !== undefined && <Pill text={counter} style={styles.counter} />}
+        {card && <View style={styles.card} />}
+        {counter !== undefined && (
+          <View style={styles.counter}>
+            <Text size={14} weight="semibold" color={FIXED.white} aria-live="polite">
+              {counter}
+            </Text>
+          </View>
+        )}
       </View>
     </View>
   );
@@ -44,7 +53,29 @@ export function Viewfinder({ counter, shots, children }: Props) {
 
 const styles = StyleSheet.create({
   room: { flex: 1, alignItems: "center", justifyContent: "center" },
-  frame: { position: "absolute", backgroundColor: FIXED.black },
+  frame: {
+    position: "absolute",
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: FIXED.black,
+  },
   flash: { backgroundColor: FIXED.white, pointerEvents: "none" },
-  counter: { position: "absolute", top: SPACE.sm },
+  card: {
+    width: "80%",
+    aspectRatio: 85.6 / 54,
+    borderRadius: 12,
+    borderWidth: 2,
+    borderColor: FIXED.white,
+    boxShadow: SHADOWS.large,
+    pointerEvents: "none",
+  },
+  counter: {
+    position: "absolute",
+    top: SPACE.sm,
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    borderRadius: 20,
+    backgroundColor: FIXED.pill,
+    pointerEvents: "none",
+  },
 });

@@ -1,7 +1,8 @@
 // The two crops that need no dragging: the page that was found, and the whole photo.
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { Bar } from "@/components/Bar";
 import { Chip, ChipGroup } from "@/components/Chip";
 import { Text } from "@/components/Text";
 import { GUTTER, SPACE } from "@/constants/theme";
@@ -24,7 +25,7 @@ export function CropModes({ page: { foundCorners, steps, kind }, corners, onChan
   const { colors } = useTheme();
   const missed = !foundCorners && kind !== "saved" && !steps.includes("crop");
   return (
-    <View style={[styles.panel, { backgroundColor: colors.card }]}>
+    <Bar style={[styles.panel, { backgroundColor: colors.card }]}>
       <Text size={13} soft centred>
         {t(missed ? "crop.notFound" : "crop.hint")}
       </Text>
@@ -43,7 +44,7 @@ export function CropModes({ page: { foundCorners, steps, kind }, corners, onChan
           onPress={() => onChange(null)}
         />
       </ChipGroup>
-    </View>
+    </Bar>
   );
 }
 

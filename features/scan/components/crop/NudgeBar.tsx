@@ -1,7 +1,8 @@
 // Moves a corner or a side without dragging: one button chooses it, and four arrows move it.
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { Bar } from "@/components/Bar";
 import { Icon } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
 import { choose } from "@/components/overlay";
@@ -36,7 +37,7 @@ export function NudgeBar({ grip, onGrip, onNudge }: Props) {
   const options = GRIPS.map((name, value) => ({ value, label: t(`crop.grips.${name}`) }));
   const { label } = options[grip];
   return (
-    <View style={styles.bar}>
+    <Bar style={styles.bar}>
       <Touchable
         aria-label={t("crop.moving", { grip: label })}
         onPress={async () => onGrip((await choose(t("crop.whatToMove"), options, grip)) ?? grip)}
@@ -47,7 +48,6 @@ export function NudgeBar({ grip, onGrip, onNudge }: Props) {
           weight="semibold"
           color={FIXED.white}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
           style={styles.label}
         >
           {label}
@@ -63,7 +63,7 @@ export function NudgeBar({ grip, onGrip, onNudge }: Props) {
           onPress={() => onNudge(by)}
         />
       ))}
-    </View>
+    </Bar>
   );
 }
 

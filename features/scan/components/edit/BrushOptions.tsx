@@ -5,12 +5,13 @@ import { StyleSheet, View } from "react-native";
 import { ColourDots } from "@/components/ColourDots";
 import { IconButton } from "@/components/IconButton";
 import { Range } from "@/components/Range";
+import { Text } from "@/components/Text";
 import { BRUSH_SIZE } from "@/constants/limits";
 import { INK_SWATCHES } from "@/constants/swatches";
 import { useTheme } from "@/hooks/useTheme";
 
 import { mixColour } from "./mixColour";
-import { Hint, Inset } from "./panelRows";
+import { PanelRow } from "./PanelRow";
 import type { Tools } from "../../store/edit/tools";
 
 interface Props {
@@ -53,17 +54,23 @@ export function BrushOptions({ tools, onChange }: Props) {
       {tools.tool === "brush" ? (
         <Colours tools={tools} onChange={onChange} />
       ) : (
-        <Hint text={t(picking ? "edit.dropperHint" : "edit.eraserHint")}>
-          {picking && (
-            <IconButton
-              icon="close"
-              label={t("common.close")}
-              onPress={() => onChange({ tool: "brush" })}
-            />
-          )}
-        </Hint>
+        <PanelRow
+          button={
+            picking && (
+              <IconButton
+                icon="close"
+                label={t("common.close")}
+                onPress={() => onChange({ tool: "brush" })}
+              />
+            )
+          }
+        >
+          <Text size={13} soft aria-live="polite">
+            {t(picking ? "edit.dropperHint" : "edit.eraserHint")}
+          </Text>
+        </PanelRow>
       )}
-      <Inset>
+      <PanelRow>
         <Range
           label={t("edit.size")}
           {...BRUSH_SIZE}
@@ -71,7 +78,7 @@ export function BrushOptions({ tools, onChange }: Props) {
           value={tools.size}
           onChange={(size) => onChange({ size })}
         />
-      </Inset>
+      </PanelRow>
     </>
   );
 }

@@ -2,15 +2,18 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/Button";
 import { Chip, ChipRow } from "@/components/Chip";
+import { Icon } from "@/components/Icon";
 import { toast } from "@/components/overlay";
 import { Range } from "@/components/Range";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
 import { THRESHOLD } from "@/constants/limits";
-import { TARGET } from "@/constants/theme";
+import { GUTTER } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
 import type { Filter, Recipe } from "@/types/recipe";
 
-import { Hint, Inset } from "./panelRows";
+import { PanelRow } from "./PanelRow";
 import type { History } from "../../store/edit/history";
 
 const FILTERS: Filter[] = ["enhance", "original", "greyscale", "blackWhite"];
@@ -22,16 +25,25 @@ interface Props extends Pick<History, "change" | "tryOut"> {
 
 export function FilterOptions({ recipe: { filter, threshold }, pageIds, change, tryOut }: Props) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
 
   function applyToAll() {
     change({ filter, threshold }, pageIds);
     toast(t("edit.onAllPages", { filter: t(`edit.filters.${filter}`), total: pageIds.length }));
   }
 
+  const toAll = (
+    <Touchable aria-label={t("edit.filterAllPages")} onPress={applyToAll} style={styles.all}>
+      <Icon name="check-all" size={18} color={colors.primary} />
+      <Text size={12} weight="semibold" color={colors.primary}>
+        {t("edit.allPages")}
+      </Text>
+    </Touchable>
+  );
   return (
     <>
-      {filter === "blackWhite" && (
-        <Inset>
+      <PanelRow button={pageIds.length > 1 && toAll}>
+        {filter === "blackWhite" ? (
           <Range
             label={t("edit.threshold")}
             min={THRESHOLD.min}
@@ -41,25 +53,18 @@ export function FilterOptions({ recipe: { filter, threshold }, pageIds, change, 
             onChange={(value) => tryOut({ threshold: value })}
             onSettle={(value) => change({ threshold: value })}
           />
-        </Inset>
-      )}
-      <Hint text={t(`edit.filterHints.${filter}`)}>
-        {pageIds.length > 1 && (
-          <Button
-            kind="plain"
-            icon="check-all"
-            label={t("edit.allPages")}
-            aria-label={t("edit.filterAllPages")}
-            onPress={applyToAll}
-            style={styles.all}
-          />
+        ) : (
+          <Text size={13} soft aria-live="polite">
+            {t(`edit.filterHints.${filter}`)}
+          </Text>
         )}
-      </Hint>
+      </PanelRow>
       <View role="radiogroup" aria-label={t("edit.tools.filter")}>
         <ChipRow>
           {FILTERS.map((name) => (
             <Chip
               key={name}
+              stretchy
               label={t(`edit.filters.${name}`)}
               chosen={name === filter}
               onPress={() => name !== filter && change({ filter: name })}
@@ -71,4 +76,6 @@ export function FilterOptions({ recipe: { filter, threshold }, pageIds, change, 
   );
 }
 
-const styles = StyleSheet.create({ all: { minHeight: TARGET, maxWidth: "50%" } });
+const styles = StyleSheet.create({
+  all: { alignItems: "center", paddingRight: GUTTER },
+});

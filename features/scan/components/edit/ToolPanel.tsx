@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { Bar } from "@/components/Bar";
 import { Segments } from "@/components/Segments";
 import { COLUMN, GUTTER, SPACE } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
@@ -25,7 +26,7 @@ export function ToolPanel({ tool, onTool, children }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <View style={[styles.panel, { backgroundColor: colors.card, borderColor: colors.border }]}>
+    <Bar style={[styles.panel, { backgroundColor: colors.card, borderColor: colors.border }]}>
       <View style={styles.column}>
         {children}
         <View style={styles.tools}>
@@ -37,7 +38,7 @@ export function ToolPanel({ tool, onTool, children }: Props) {
           />
         </View>
       </View>
-    </View>
+    </Bar>
   );
 }
 

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 
+import { Bar } from "@/components/Bar";
 import { IconButton } from "@/components/IconButton";
 import { SearchField } from "@/components/SearchField";
 import { Text } from "@/components/Text";
@@ -33,7 +34,7 @@ export function SearchStrip({ firstQuery = "" }: { firstQuery?: string }) {
   }
 
   return (
-    <View style={[styles.strip, { backgroundColor: colors.card, borderColor: colors.border }]}>
+    <Bar style={[styles.strip, { backgroundColor: colors.card, borderColor: colors.border }]}>
       <View style={styles.row}>
         <SearchField
           label={t("viewer.search.field")}
@@ -83,7 +84,7 @@ export function SearchStrip({ firstQuery = "" }: { firstQuery?: string }) {
         />
       </View>
       {listing && hit && <HitList hits={hits} current={at} onChoose={show} />}
-    </View>
+    </Bar>
   );
 }
 

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Bar } from "@/components/Bar";
 import { exportDocument, shareDocuments } from "@/components/export";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
@@ -62,7 +63,7 @@ export function Toolbar() {
     { name: "export", onPress: () => exportDocument(visit.ctx, documentId) },
   ];
   return (
-    <View style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
+    <Bar style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
       <View style={styles.column}>
         {mode !== null && mode !== "search" && <ToolOptions tool={mode} />}
         <View
@@ -75,7 +76,7 @@ export function Toolbar() {
           ))}
         </View>
       </View>
-    </View>
+    </Bar>
   );
 }
 
@@ -88,5 +89,5 @@ const styles = StyleSheet.create({
   quarter: { flexBasis: "24%" },
   pill: { paddingVertical: SPACE.xs, paddingHorizontal: 10, borderRadius: 14 },
   on: { backgroundColor: FIXED.barActive },
-  label: { letterSpacing: -0.45 },
+  label: { marginHorizontal: 1.5, letterSpacing: -0.45 },
 });
