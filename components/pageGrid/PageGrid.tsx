@@ -1,28 +1,15 @@
-// Pages in columns, to put in order by dragging or from each one's menu.
-import { selectionAsync } from "expo-haptics";
-import { useRef, useState } from "react";
+// Pages to put in order, by dragging or from each one's menu. A long document shows in batches.
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type NativeScrollEvent, StyleSheet } from "react-native";
-import Animated, { useAnimatedRef } from "react-native-reanimated";
-import Sortable from "react-native-sortables";
 
-import { GUTTER } from "@/constants/theme";
-import { useTheme } from "@/hooks/useTheme";
+import { askForPage } from "../askForPage";
+import { Chip, ChipRow } from "../Chip";
+import { type MenuItem, toast } from "../overlay";
+import type { Tile } from "./PageTile";
+import { SortableTiles } from "./SortableTiles";
 
-import type { MenuItem } from "../overlay";
-import { Text } from "../Text";
-import { BlankTile, PageTile, type Tile } from "./PageTile";
-
-const GAP = 12;
-
-/** A phone has two columns, and a tablet as many as fit at this width. */
-const TILE_WIDTH = 190;
-
-/** Only rows this near the middle of the screen are drawn, as a document may have 500 pages. */
-const NEAR_ROWS = 8;
-
-/** Longer than a slow tap, in milliseconds. */
-const HOLD = 250;
+/** Every tile that can be dragged is mounted, and 500 of them take seconds even on a computer. */
+const BATCH = 50;
 
 interface Props {
   hint: string;
@@ -32,80 +19,67 @@ interface Props {
 
 export function PageGrid({ hint, tiles, onOrder }: Props) {
   const { t } = useTranslation();
-  const { duration, reduceMotion } = useTheme();
-  const scroller = useAnimatedRef<Animated.ScrollView>();
-  const [width, setWidth] = useState(0);
-  const columns = Math.max(2, Math.floor(width / TILE_WIDTH));
-  const rows = Math.ceil(tiles.length / columns);
-  const [middleRow, setMiddleRow] = useState(0);
-  const isNear = (at: number) => Math.abs(at / columns - Math.min(middleRow, rows)) < NEAR_ROWS;
-  // A pointer that lifts after a drag also taps the page under it.
-  const dragging = useRef(false);
+  const ids = tiles.map(({ id }) => id);
+  const total = ids.length;
+  const starts = Array.from({ length: Math.ceil(total / BATCH) }, (_, at) => at * BATCH);
+  const [wanted, setWanted] = useState(0);
+  const start = Math.min(wanted, starts.at(-1) ?? 0);
+  const end = start + BATCH;
 
-  function movesOf(id: string): MenuItem[] {
-    const at = tiles.findIndex((tile) => tile.id === id);
-    const others = tiles.map((tile) => tile.id).filter((other) => other !== id);
-    const moves = [
-      { to: at - 1, label: t("pages.earlier"), icon: "arrow-left" },
-      { to: at + 1, label: t("pages.later"), icon: "arrow-right" },
-    ] as const;
-    return moves
-      .filter(({ to }) => tiles[to])
-      .map(({ to, ...item }) => ({
-        ...item,
-        onPress: () => onOrder([...others.slice(0, to), id, ...others.slice(to)]),
-      }));
+  function move(from: number, to: number) {
+    const order = [...ids];
+    order.splice(to, 0, ...order.splice(from, 1));
+    onOrder(order);
+    const inSight = Math.abs(to - from) <= 1 && to >= start && to < end;
+    if (!inSight) toast(t("pages.moved", { place: to + 1 }));
   }
 
-  function follow({ contentOffset, layoutMeasurement, contentSize }: NativeScrollEvent) {
-    const row = (rows * (contentOffset.y + layoutMeasurement.height / 2)) / contentSize.height;
-    const stride = NEAR_ROWS / 2;
-    setMiddleRow(stride * Math.round(row / stride));
+  async function moveFar(from: number) {
+    const to = await askForPage({ title: t("pages.moveTo"), action: t("common.move"), total });
+    if (to !== undefined) move(from, to);
   }
+
+  function movesOf(at: number): MenuItem[] {
+    const moves: (MenuItem | false)[] = [
+      at > 0 && { label: t("pages.earlier"), icon: "arrow-left", onPress: () => move(at, at - 1) },
+      at < total - 1 && {
+        label: t("pages.later"),
+        icon: "arrow-right",
+        onPress: () => move(at, at + 1),
+      },
+      total > 2 && { label: t("pages.moveTo"), icon: "swap-vertical", onPress: () => moveFar(at) },
+    ];
+    return moves.filter((item) => item !== false);
+  }
+
+  const shown = tiles
+    .slice(start, end)
+    .map((tile, at) => ({ ...tile, menu: [...tile.menu, ...movesOf(start + at)] }));
 
   return (
-    <Animated.ScrollView
-      ref={scroller}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      onScroll={({ nativeEvent }) => follow(nativeEvent)}
-      contentContainerStyle={styles.content}
-    >
-      <Text size={13} soft centred>
-        {hint}
-      </Text>
-      <Sortable.Grid
-        data={tiles}
-        keyExtractor={(tile) => tile.id}
-        renderItem={({ item, index }) =>
-          isNear(index) ? (
-            <PageTile
-              {...item}
-              menu={[...item.menu, ...movesOf(item.id)]}
-              onPress={() => dragging.current || item.onPress()}
-            />
-          ) : (
-            <BlankTile />
-          )
-        }
-        columns={columns}
-        columnGap={GAP}
-        rowGap={GAP}
-        scrollableRef={scroller}
-        dragActivationDelay={HOLD}
-        activeItemScale={1.04}
-        inactiveItemOpacity={1}
-        activationAnimationDuration={duration}
-        dropAnimationDuration={duration}
-        {...(reduceMotion && { itemEntering: null, itemExiting: null })}
-        onDragStart={() => {
-          dragging.current = true;
-          void selectionAsync();
-        }}
-        onDragEnd={({ data }) => onOrder(data.map((tile) => tile.id))}
-        onActiveItemDropped={() => (dragging.current = false)}
+    <>
+      {starts.length > 1 && (
+        <ChipRow>
+          {starts.map((each) => {
+            const [first, last] = [each + 1, Math.min(each + BATCH, total)];
+            return (
+              <Chip
+                key={each}
+                label={`${first}–${last}`}
+                aria-label={t("pages.batch", { first, last })}
+                chosen={each === start}
+                onPress={() => setWanted(each)}
+              />
+            );
+          })}
+        </ChipRow>
+      )}
+      <SortableTiles
+        key={start}
+        hint={hint}
+        tiles={shown}
+        onOrder={(batch) => onOrder([...ids.slice(0, start), ...batch, ...ids.slice(end)])}
       />
-    </Animated.ScrollView>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: GAP, padding: GUTTER } });

@@ -86,16 +86,6 @@ export function PageTile({ label, picture, selected, flag, menu, ...on }: Tile) 
   );
 }
 
-/** Holds a tile's place while it is far off the screen. */
-export function BlankTile() {
-  return (
-    <Card>
-      <View style={styles.top} />
-      <View style={styles.buttons} />
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
   top: { aspectRatio: 0.8, overflow: "hidden", borderTopLeftRadius: 14, borderTopRightRadius: 14 },
   picture: { flex: 1, padding: SPACE.sm },

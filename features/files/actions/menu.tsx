@@ -56,7 +56,7 @@ export function showDocumentMenu(reach: Reach, document: Entry): Promise<void> {
 export function selectionActions(reach: Reach, ids: string[]) {
   const { ctx } = reach;
   return [
-    item("files.move", "folder-move-outline", () => move(ctx, ids)),
+    item("common.move", "folder-move-outline", () => move(ctx, ids)),
     { ...item("files.merge", "call-merge", () => merge(reach, ids)), disabled: ids.length < 2 },
     item("common.share", "share-variant-outline", () => shareDocuments(ctx, ids)),
     item("common.delete", "trash-can-outline", () => remove(ctx, ids)),

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { askForPage } from "@/components/askForPage";
 import { ReadingBar } from "@/components/ReadingBar";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
@@ -13,7 +14,7 @@ import { useTheme } from "@/hooks/useTheme";
 import { PageList } from "./PageList";
 import { PhoneReader } from "./PhoneReader";
 import { useVisit, useVisitState } from "../../hooks/useVisit";
-import { askForPage } from "../dialogs/GoToDialog";
+import { goTo } from "../../store/visit";
 
 function PagePill() {
   const { t } = useTranslation();
@@ -21,11 +22,19 @@ function PagePill() {
   const page = useVisitState("page") + 1;
   // The phone's reader cannot be told to zoom without loading the file again.
   const zoomTo = (zoom: number) => visit.state.setState({ request: { zoom }, listed: true });
+  const title = t("viewer.goToPage");
+  const total = visit.pages.length;
+
+  async function ask() {
+    const asked = await askForPage({ title, action: t("viewer.go"), total });
+    if (asked !== undefined) goTo(visit, { page: asked });
+  }
+
   return (
     <ZoomPill scale={useVisitState("zoom")} onScale={zoomTo}>
-      <Touchable aria-label={t("viewer.goTo.title")} onPress={() => askForPage(visit)}>
+      <Touchable aria-label={title} onPress={ask}>
         <Text size={14} weight="semibold" color={FIXED.white} centred>
-          {`${page} / ${visit.pages.length}`}
+          {`${page} / ${total}`}
         </Text>
       </Touchable>
     </ZoomPill>

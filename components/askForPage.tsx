@@ -3,21 +3,32 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { Chip, ChipGroup } from "@/components/Chip";
-import { Dialog, present } from "@/components/overlay";
-import { TextField } from "@/components/TextField";
 import { fold } from "@/core/text/fold";
 
-import { goTo, type Visit } from "../../store/visit";
+import { Chip, ChipGroup } from "./Chip";
+import { Dialog, present } from "./overlay";
+import { TextField } from "./TextField";
+
+interface Question {
+  title: string;
+  /** The label of the button that goes ahead. */
+  action: string;
+  total: number;
+}
 
 /** Pages count from 1 here, as the user counts them. */
-function GoToDialog({ total, onClose }: { total: number; onClose(page?: number): void }) {
+function PageDialog({
+  title,
+  action,
+  total,
+  onClose,
+}: Question & { onClose(page?: number): void }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState("");
   // Folding turns Devanagari digits into Latin ones.
   const page = Number(fold(typed));
   const valid = Number.isInteger(page) && page >= 1 && page <= total;
-  const range = t("viewer.goTo.range", { total });
+  const range = t("pageNumber.range", { total });
   const shortcuts = [
     ["first", 1],
     ["middle", Math.ceil(total / 2)],
@@ -26,16 +37,16 @@ function GoToDialog({ total, onClose }: { total: number; onClose(page?: number):
   const go = () => valid && onClose(page);
   return (
     <Dialog
-      title={t("viewer.goTo.title")}
+      title={title}
       onClose={onClose}
       buttons={[
         { label: t("common.cancel"), onPress: onClose },
-        { label: t("viewer.goTo.go"), disabled: !valid, onPress: go },
+        { label: action, disabled: !valid, onPress: go },
       ]}
     >
       <TextField
         autoFocus
-        label={t("viewer.goTo.field")}
+        label={t("pageNumber.field")}
         value={typed}
         hint={range}
         problem={typed === "" || valid ? null : range}
@@ -45,14 +56,14 @@ function GoToDialog({ total, onClose }: { total: number; onClose(page?: number):
         onSubmitEditing={go}
         style={styles.number}
       />
-      <ChipGroup label={t("viewer.goTo.title")}>
+      <ChipGroup label={title}>
         {shortcuts.map(([name, to]) => (
           <Chip
             key={name}
             role="button"
-            label={t(`viewer.goTo.${name}`)}
+            label={t(`pageNumber.${name}`)}
             onPress={() => onClose(to)}
-            style={styles.shortcut}
+            stretchy
           />
         ))}
       </ChipGroup>
@@ -60,14 +71,12 @@ function GoToDialog({ total, onClose }: { total: number; onClose(page?: number):
   );
 }
 
-export async function askForPage(visit: Visit): Promise<void> {
-  const page = await present<number>((close) => (
-    <GoToDialog total={visit.pages.length} onClose={close} />
-  ));
-  if (page !== undefined) goTo(visit, { page: page - 1 });
+/** Gives the page's index, or undefined if the user backs out. */
+export async function askForPage(question: Question): Promise<number | undefined> {
+  const page = await present<number>((close) => <PageDialog {...question} onClose={close} />);
+  return page && page - 1;
 }
 
 const styles = StyleSheet.create({
   number: { fontSize: 24, textAlign: "center" },
-  shortcut: { flexGrow: 1 },
 });
