@@ -25,9 +25,11 @@ export function DocumentList({ view, width }: { view: Listed; width: number }) {
   const columns = tiled ? clamp(fitting, 2, MOST_COLUMNS) : 1;
 
   useScrollToTop(list);
+  // A document that has just come in at the top is brought into view.
+  const topId = view.phase === "shelf" && view.items[0]?.document.id;
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [view.id]);
+  }, [view.id, topId]);
 
   return (
     <FlashList

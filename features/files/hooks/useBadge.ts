@@ -23,6 +23,7 @@ export function useBadge({ id, ocrState }: Entry): BadgeLook | null {
     done: [colors.success, colors.successTint],
     failed: [colors.warning, colors.warningTint],
   }[ocrState];
-  const count = reading && ocrState === "running" ? ` ${reading.done + 1}/${reading.total}` : "";
+  const counts = ocrState === "running" && reading && reading.total > 1;
+  const count = counts ? ` ${reading.done + 1}/${reading.total}` : "";
   return { label: t(`files.ocr.${ocrState}`) + count, color, ground };
 }
