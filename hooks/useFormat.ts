@@ -10,6 +10,7 @@ function formatsFor(language: string) {
   };
   return {
     date: dated({ day: "numeric", month: "short", year: "numeric" }),
+    month: dated({ month: "long", year: "numeric" }),
     time: dated({ hour: "numeric", minute: "2-digit" }),
     bytes: formatBytes,
   };

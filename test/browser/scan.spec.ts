@@ -143,8 +143,9 @@ test("a scan outlives a restart, and is saved as it was arranged, named and date
     await expect(app.inDialog("Save")).toBeDisabled();
     await name.fill(" fax 7 पावती ");
     await page.getByText("Date and time").click();
-    await page.getByTestId("btn-month").click();
-    await app.answer("February");
+    await app.answer("Previous year");
+    const february = page.getByText(/^February/);
+    while (!(await february.isVisible())) await app.answer("Next month");
     await app.answer("14");
     await app.expectAccessible();
     await app.tap("Done");
