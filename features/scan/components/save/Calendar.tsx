@@ -1,5 +1,6 @@
 // A month of days. The header is ours, since the library's names its arrows only in English.
 import "dayjs/locale/mr";
+import "./localZone";
 
 import { addMonths } from "date-fns/addMonths";
 import { useTranslation } from "react-i18next";
