@@ -89,5 +89,6 @@ const styles = StyleSheet.create({
   quarter: { flexBasis: "24%" },
   pill: { paddingVertical: SPACE.xs, paddingHorizontal: 10, borderRadius: 14 },
   on: { backgroundColor: FIXED.barActive },
-  label: { marginHorizontal: 1.5, letterSpacing: -0.45 },
+  // With a fixed line height, iOS can shrink a label that fits down to 4 points.
+  label: { lineHeight: undefined, marginHorizontal: 1.5, letterSpacing: -0.45 },
 });
