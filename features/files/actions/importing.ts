@@ -30,6 +30,10 @@ async function takeInPdfs(
     const reasons = refused.map(({ name, why }) => `${name}\n${say(why)}`);
     await inform(i18n.t("import.refusedMany", { files: refused.length }), reasons.join("\n\n"));
   }
+  for (const { name, lostPages: count } of imported) {
+    if (count > 0)
+      await inform(i18n.t("import.partly", { name }), i18n.t("import.lostPages", { count }));
+  }
   return imported;
 }
 
