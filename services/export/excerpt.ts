@@ -3,7 +3,7 @@ import type { Job } from "@/types/jobs";
 
 import type { Context } from "../context";
 import { type Original, readOriginals } from "../pdf";
-import { AS_IT_IS, startTries } from "./fit/tries";
+import { startTries } from "./fit/tries";
 import { readOrder } from "./order";
 
 interface Wanted {
@@ -19,7 +19,7 @@ export async function readExcerpt(ctx: Context, { id, pages, folder }: Wanted, j
   const byIndex = (read: Original[]) =>
     new Map(order.pages.map(({ index }, at) => [index, read[at]]));
   const tries = await startTries(ctx, order, folder, job);
-  const [plan] = await tries.plansOn(AS_IT_IS);
+  const plan = await tries.leastChanged();
   if (!plan.some(Boolean)) return byIndex(tries.originals);
   // Pages that can go only as pictures get their text back in a file of their own.
   const { path } = await tries.write(plan, { recognised: false });

@@ -9,6 +9,9 @@ import { pdfCopy } from "./pdfCopy";
 import { drawPage, JPEG_RUNGS, jpegOnRung } from "./pictures";
 import { fileSize } from "../storage";
 
+/** Fine enough to leave no trace in whatever is made of it. */
+const MASTER = { ...JPEG_RUNGS[0], quality: 0.92 };
+
 async function fitJpeg(ctx: Context, from: string, to: string, limit: number, { signal }: Job) {
   async function tryRung(rung: number) {
     throwIfCancelled(signal);
@@ -28,12 +31,14 @@ export async function jpegCopies(ctx: Context, order: Order, folder: string, job
 
   async function pictureOf(at: number, to: string): Promise<string> {
     const [page, { signal }] = [pages[at], job];
+    const draw = async (path: string, index: number) =>
+      (await drawPage(ctx, { ...MASTER, path, page: { ...page, index }, to }, signal)).path;
     if (annotations.some(({ pageId }) => pageId === page.id)) {
       flattened ??= await pdfCopy(ctx, { ...order, limit: NO_LIMIT }, folder, { signal });
-      return drawPage(ctx, { path: flattened.path, page: { ...page, index: at }, to }, signal);
+      return draw(flattened.path, at);
     }
     // The scan itself is sharper than a drawing of its page, and has no margins or footer.
-    return page.imagePath ?? drawPage(ctx, { path: document.filePath, page, to }, signal);
+    return page.imagePath ?? draw(document.filePath, page.index);
   }
 
   const copies = [];

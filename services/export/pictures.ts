@@ -1,6 +1,7 @@
 // A page as a JPEG, to encode anew or to send as it is.
 import { ENCODINGS } from "@/constants/encodings";
 import { longerSide } from "@/core/geometry/sizes";
+import type { PageView } from "@/types/calls/pdf";
 import type { Page } from "@/types/library";
 
 import type { Context } from "../context";
@@ -15,8 +16,6 @@ export const FINE_RUNGS = [
 
 export const JPEG_RUNGS = [...FINE_RUNGS, ...ENCODINGS];
 
-/** High enough to leave no trace in whatever is made of it. */
-const QUALITY = 0.92;
 /** Pixels to the point: 400 dpi, past which a card or a receipt shows nothing more. */
 const MAX_SCALE = 400 / 72;
 
@@ -24,20 +23,20 @@ interface Drawing {
   path: string;
   page: Page;
   to: string;
+  detailSide: number;
+  quality: number;
 }
 
-export async function drawPage(
-  { engine }: Context,
-  { path, page, to }: Drawing,
-  signal?: AbortSignal,
-) {
-  const scale = Math.min(MAX_SCALE, ENCODINGS[0].maskSide / longerSide(page));
-  await engine.call(
-    "renderPage",
-    { path, index: page.index, scale, to, quality: QUALITY },
-    { signal },
-  );
-  return to;
+/** `side` is the picture's longer one, in pixels. */
+export function viewOf(path: string, page: Page, side: number): PageView {
+  return { path, index: page.index, scale: Math.min(MAX_SCALE, side / longerSide(page)) };
+}
+
+export async function drawPage(ctx: Context, drawing: Drawing, signal?: AbortSignal) {
+  const { path, page, to, detailSide, quality } = drawing;
+  const view = viewOf(path, page, detailSide);
+  const size = await ctx.engine.call("renderPage", { ...view, to, quality }, { signal });
+  return { path: to, size, bytes: await fileSize(ctx.files, to) };
 }
 
 /** By the device's own encoder, and so also with a dead engine. */

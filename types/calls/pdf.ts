@@ -1,6 +1,7 @@
 // Engine calls that read a PDF. Pages count from 0; boxes are in points, on the page as shown.
 import type { Rect, Rotation, Size } from "../geometry";
 import type { Line, PageText } from "../text";
+import type { EncodedPage, EncodeInput } from "./imaging";
 
 export interface PdfFacts {
   pages: (Size & { rotation: Rotation })[];
@@ -27,6 +28,8 @@ export interface PdfCalls {
   showPage(input: PageView): string;
   /** Writes a JPEG. */
   renderPage(input: PageView & { to: string; quality: number }): Size;
+  /** As `encodePage` does a scanned one. */
+  encodePdfPage(input: PageView & Pick<EncodeInput, "to" | "level">): EncodedPage;
   /**
    * Writes a plain copy: decrypted, and with sound cross-references. Gives each page's object
    * number in it, or 0 for one that is lost.

@@ -5,7 +5,8 @@ import { MIME } from "@/constants/files";
 import type { PageView, PdfCalls } from "@/types/calls/pdf";
 import type { Line, PageText } from "@/types/text";
 
-import { encodeJpeg } from "../pixels";
+import { encodePage } from "../imaging";
+import { canvasOf, encodeJpeg } from "../pixels";
 import type { Handlers, Task } from "../task";
 import { findCutText } from "./clips";
 import { type Pdf, type PdfPage, withPage } from "./document";
@@ -67,6 +68,9 @@ export const pdfHandlers: Handlers<PdfCalls> = {
     task.write(to, await encodeJpeg(pixels, quality));
     return { width: pixels.width, height: pixels.height };
   },
+
+  encodePdfPage: async ({ to, level, ...view }, task) =>
+    encodePage(canvasOf(await drawView(task, view)), { to, level, plain: false }, task),
 
   rewritePdf,
 };

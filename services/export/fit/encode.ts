@@ -4,46 +4,46 @@ import { wholeOf } from "@/core/geometry/rects";
 import { throwIfCancelled } from "@/core/jobs";
 import type { EncodedPage } from "@/types/calls/imaging";
 import type { Job } from "@/types/jobs";
+import type { Page } from "@/types/library";
 
 import type { Context } from "../../context";
 import type { PicturePage } from "../../pdf";
 import type { Order } from "../order";
-import { drawPage, FINE_RUNGS, jpegOnRung } from "../pictures";
+import { drawPage, FINE_RUNGS, jpegOnRung, viewOf } from "../pictures";
 
 export type Picture = PicturePage & { bytes: number };
 
-/** An imported page takes a megabyte or two once drawn, so later ones are drawn for each rung. */
-const DRAWINGS_KEPT = 20;
-
-/** For the progress bar: a page is encoded about twice, and the search takes a few more. */
-const EXPECTED = { aPage: 2, more: 3 };
+/** For the progress bar: beside one for each page, the search takes about this many encodings. */
+const FURTHER_TRIES = 4;
 
 export function createEncoder(ctx: Context, order: Order, folder: string, job: Job) {
+  const { document, pages, dropsFooter } = order;
   const { signal, onProgress } = job;
-  const total = EXPECTED.aPage * order.pages.length + EXPECTED.more;
-  let made = 0;
-  const drawings = order.pages.map(({ imagePath }) => imagePath);
+  const total = pages.length + FURTHER_TRIES;
   // A scan is stored below the fine rungs already.
-  const fine = drawings.includes(null) ? FINE_RUNGS.length : 0;
-  const pictures: Record<string, Picture> = {};
+  const fine = pages.every(({ imagePath }) => imagePath) ? 0 : FINE_RUNGS.length;
+  const made = new Map<string, EncodedPage>();
+  const nameOf = (at: number, rung: number) => `${folder}/page-${at}-rung-${rung}`;
 
-  async function encodeOn(rung: number, path: string, to: string): Promise<EncodedPage> {
-    const level = rung - fine;
-    if (level >= 0)
-      return ctx.engine.call("encodePage", { path, to, plain: false, level }, { signal });
-    const { size, bytes } = await jpegOnRung(ctx, path, `${to}.jpg`, rung);
-    return { size, bytes, ground: { ...size, path: `${to}.jpg` }, inks: [] };
+  async function encodeFine(page: Page, rung: number, to: string): Promise<EncodedPage> {
+    const { size, bytes } = await (page.imagePath
+      ? jpegOnRung(ctx, page.imagePath, to, rung)
+      : drawPage(ctx, { path: document.filePath, page, to, ...FINE_RUNGS[rung] }, signal));
+    return { size, bytes, ground: { ...size, path: to }, inks: [] };
   }
 
-  async function makePicture(at: number, rung: number, to: string): Promise<Picture> {
-    onProgress?.({ done: Math.min(made++, total - 1), total });
-    const page = order.pages[at];
-    const drawing = { path: order.document.filePath, page, to: `${to}-drawn.jpg` };
-    const path = drawings[at] ?? (await drawPage(ctx, drawing, signal));
-    const encoded = await encodeOn(rung, path, to);
-    if (at < DRAWINGS_KEPT) drawings[at] = path;
-    else await ctx.files.remove(drawing.to);
-    const [picture, footer] = [page.picture ?? wholeOf(page), page.footer && !order.dropsFooter];
+  function encodeLayers(page: Page, level: number, to: string): Promise<EncodedPage> {
+    const [how, view] = [{ to, level }, viewOf(document.filePath, page, ENCODINGS[level].maskSide)];
+    return page.imagePath
+      ? ctx.engine.call("encodePage", { ...how, path: page.imagePath, plain: false }, { signal })
+      : ctx.engine.call("encodePdfPage", { ...how, ...view }, { signal });
+  }
+
+  /** Empty until it has been encoded. */
+  function pictureOf(at: number, rung: number): Picture {
+    const page = pages[at];
+    const encoded = made.get(nameOf(at, rung)) ?? { size: page, ground: null, inks: [], bytes: 0 };
+    const [picture, footer] = [page.picture ?? wholeOf(page), page.footer && !dropsFooter];
     return { encoded, bytes: encoded.bytes, sheet: page, picture, footer };
   }
 
@@ -51,10 +51,19 @@ export function createEncoder(ctx: Context, order: Order, folder: string, job: J
     rungs: fine + ENCODINGS.length,
     /** The one that scans are saved on. */
     usualRung: fine,
-    async encode(at: number, rung: number) {
+    pictureOf,
+    async encode(at: number, rung: number): Promise<Picture> {
       throwIfCancelled(signal);
-      const to = `${folder}/page-${at}-rung-${rung}`;
-      return (pictures[to] ??= await makePicture(at, rung, to));
+      const to = nameOf(at, rung);
+      if (!made.has(to)) {
+        onProgress?.({ done: Math.min(made.size, total - 1), total });
+        const encoding =
+          rung < fine
+            ? encodeFine(pages[at], rung, `${to}.jpg`)
+            : encodeLayers(pages[at], rung - fine, to);
+        made.set(to, await encoding);
+      }
+      return pictureOf(at, rung);
     },
   };
 }

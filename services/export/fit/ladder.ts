@@ -4,7 +4,7 @@ import { clamp } from "@/core/geometry/rects";
 import { Refusal } from "@/core/jobs";
 
 /** About what a rung weighs beside the one above it. */
-const STEP = 0.8;
+export const STEP = 0.8;
 
 export interface Sized {
   path: string;

@@ -1,14 +1,18 @@
 // Chooses which pages stay as they are and which become pictures. It knows only their sizes.
+import type { Guess } from "./forecast";
 
 interface Weight {
   bytes: number;
 }
 
 /** For each page its picture, or null to keep it as it is. */
-type Plan<Picture> = (Picture | null)[];
+export type Plan<Picture> = (Picture | null)[];
 
 /** No picture of a page with writing on it is smaller, so none is made of a lighter page. */
 const LIGHTEST_PICTURE = 4000;
+
+/** No page is encoded again to use up less than this share of the room. */
+const CRUMBS = 0.04;
 
 const total = (weights: Weight[]) => weights.reduce((sum, { bytes }) => sum + bytes, 0);
 
@@ -28,46 +32,39 @@ export function createPlanner(weights: Weight[][]) {
 
   return {
     weigh,
-    /** What a page takes at the least if it is kept. */
-    own,
     fairShare,
-    mayShrink: (at: number) => fairShare[at] > LIGHTEST_PICTURE,
+    mayShrink: fairShare.map((bytes) => bytes > LIGHTEST_PICTURE),
 
     /**
      * Plans that keep ever fewer pages as they are. A shared font goes only with the last page
      * that uses it, so a page is charged first for none of it, then its share, then all.
      */
     plansWith<Picture extends Weight>(pictures: Plan<Picture>): Plan<Picture>[] {
-      const plans = [own, fairShare, full].map((costs) =>
+      const uncopiable = own.map((bytes) => (bytes < Infinity ? 0 : bytes));
+      const plans = [uncopiable, own, fairShare, full].map((costs) =>
         pictures.map((picture, at) => (picture && picture.bytes < costs[at] ? picture : null)),
       );
-      return plans.filter((plan, at) =>
-        plans.slice(0, at).every((one) => weigh(plan) < weigh(one)),
-      );
+      const sizes = plans.map(weigh);
+      return plans.filter((_, at) => sizes[at] < Math.min(...sizes.slice(0, at)));
     },
 
     /**
-     * Spends spare bytes on better pages, the fullest first: their print is smallest. None is
-     * encoded that would cost too much if it grew as the last one did.
+     * Fills the room with `better` pictures, or with pages as they are. Those go first that waste no
+     * encoding, and of them the fullest: their print is smallest.
      */
-    async improve<Picture extends Weight>(
-      plan: Plan<Picture>,
-      betterOf: (at: number) => Promise<Picture | null>,
-      spare: number,
-    ) {
+    improve(plan: Plan<Guess>, better: Plan<Guess>, room: number): Plan<Guess> {
       const improved = [...plan];
-      const pictured = plan.flatMap((picture, at) =>
-        picture ? [{ at, bytes: picture.bytes }] : [],
-      );
-      let growth = 0;
-      for (const { at, bytes } of pictured.sort((a, b) => b.bytes - a.bytes)) {
-        if (bytes * growth > spare) continue;
-        const better = await betterOf(at);
-        const cost = Math.min(better?.bytes ?? Infinity, full[at]) - bytes;
-        growth = cost / bytes;
-        if (cost > spare) continue;
-        spare -= cost;
-        improved[at] = better && better.bytes < full[at] ? better : null;
+      const waste = ({ at, known }: Guess) => (better[at]?.known ? -1 : Number(known));
+      const pictured = plan.filter((guess) => guess !== null);
+      let spare = room - weigh(plan);
+      for (const { at, bytes, known } of pictured.sort(
+        (a, b) => waste(a) - waste(b) || b.bytes - a.bytes,
+      )) {
+        const least = Math.min(better[at]?.bytes ?? Infinity, full[at]);
+        const again = known && least < full[at] && !better[at]?.known;
+        if (least - bytes > spare || (again && spare < CRUMBS * room)) continue;
+        spare -= least - bytes;
+        improved[at] = least < full[at] ? better[at] : null;
       }
       return improved;
     },

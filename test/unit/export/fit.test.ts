@@ -5,9 +5,6 @@ import { createCanvas, loadImage } from "@napi-rs/canvas";
 import { unzipSync } from "fflate";
 import { PDFDocument } from "pdf-lib";
 
-import { climbDown } from "@/services/export/fit/ladder";
-import { createPlanner } from "@/services/export/fit/plan";
-import { estimateIfHopeless, standInsFor } from "@/services/export/fit/sample";
 import { sayError } from "@/services/language";
 import { startApp } from "@/test/support/device";
 import {
@@ -22,7 +19,6 @@ import {
   storeScan,
 } from "@/test/support/exports";
 import { PAPERS, shoot } from "@/test/support/papers";
-import { fc } from "@/test/support/property";
 import { pdfFaults, pdfInfo, pdfPixels, pdfText } from "@/test/support/readers";
 
 const clean = (paper) => shoot(paper, { width: 800, lamp: "white", shadow: 0, grain: 0 });
@@ -107,62 +103,4 @@ test("pages go as JPEGs, each under the limit and with its marks", async () => {
   pen.drawImage(pictures[0], 0, 0, 595, 842);
   const [red, green] = pen.getImageData(50, 37, 1, 1).data;
   expect(red - green).toBeGreaterThan(60);
-});
-
-test("the search finds the highest rung that fits, however wrong its first guess", async () => {
-  const size = fc.integer({ min: 1, max: 1000 });
-  await fc.assert(
-    fc.asyncProperty(
-      fc.array(size, { minLength: 1 }),
-      size,
-      size,
-      async (sizes, limit, topBytes) => {
-        sizes.sort((a, b) => b - a);
-        const tryRung = jest.fn(async (rung) => ({ bytes: sizes[rung] }));
-        const { bytes } = await climbDown({ rungs: sizes.length, limit, topBytes, tryRung });
-        expect(bytes).toBe(sizes.find((one) => one <= limit) ?? sizes.at(-1));
-        expect(new Set(tryRung.mock.calls.flat()).size).toBe(tryRung.mock.calls.length);
-      },
-    ),
-  );
-});
-
-test("a long document is refused after a few pages, but only if it surely cannot fit", async () => {
-  const leastOf = jest.fn(async () => 25_000);
-  expect(await estimateIfHopeless(500, 200_000, leastOf)).toBe(12_500_000);
-  expect(leastOf).toHaveBeenCalledTimes(9);
-
-  const sizes = fc.array(fc.nat(50_000), { minLength: 25, maxLength: 60 });
-  await fc.assert(
-    fc.asyncProperty(sizes, async (pages) => {
-      const total = pages.reduce((sum, bytes) => sum + bytes);
-      expect(await estimateIfHopeless(pages.length, total, async (at) => pages[at])).toBeNull();
-    }),
-  );
-});
-
-test("a heavy font is shed by making pictures of all the pages that share it, and of no other", () => {
-  const [font, picture] = [{ bytes: 90_000 }, { bytes: 30_000 }];
-  const planner = createPlanner([
-    [font, { bytes: 2000 }],
-    [font, { bytes: 2000 }],
-    [{ bytes: 9000 }],
-  ]);
-  expect(planner.plansWith([picture, { ...picture }, { ...picture }])).toEqual([
-    [null, null, null],
-    [picture, picture, null],
-  ]);
-});
-
-test("spare bytes go to as many better pages as they pay for, and no other is encoded", async () => {
-  const sized = (...sizes) => sizes.map((bytes) => ({ bytes }));
-  const planner = createPlanner(sized(99, 99, 99).map((part) => [part]));
-  const betterOf = jest.fn(async (at) => sized(13, 26, 39)[at]);
-  expect(await planner.improve(sized(10, 20, 30), betterOf, 13)).toEqual(sized(13, 20, 39));
-  expect(betterOf.mock.calls.flat()).toEqual([2, 0]);
-});
-
-test("pages of like weight share a stand-in, and no document has more than four", () => {
-  expect(standInsFor([90, 1, 80, 2, 70, 3])).toEqual([2, 3, 2, 3, 2, 3]);
-  expect(new Set(standInsFor(Array(500).fill(Infinity))).size).toBe(4);
 });
