@@ -55,6 +55,8 @@ test("a scan is saved, read and shared, and the camera is let go", async () => {
 
   await tap("Page 1");
   await see(/^The page/, "img");
+  // In P3, an iPhone's default, Skia would blank the page's photographs.
+  expect(screen.UNSAFE_queryByProps({ colorSpace: "srgb" })).not.toBeNull();
   await tap("Crop");
   await see(/^The photo/, "img");
   await goBack();
@@ -64,6 +66,11 @@ test("a scan is saved, read and shared, and the camera is let go", async () => {
   await tap("Save");
   fireEvent.changeText(await until(() => screen.getByLabelText("Name")), NAME);
   await tap(/^Date and time/);
+  // Android writes midnight as 24:00, which outside UTC the calendar would read as the next day.
+  const writingDates = jest.spyOn(Date.prototype, "toLocaleString");
+  await tap("15");
+  await until(() => screen.getByText(/^15 \w+ \d{4}, /));
+  expect(writingDates).not.toHaveBeenCalled();
   await tap("Done");
   await tap("Save");
   await tap("OCR");
