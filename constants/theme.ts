@@ -80,7 +80,6 @@ export const GRADIENTS = {
 
 export const SHADOWS = {
   small: "0 1px 3px rgba(0, 0, 0, 0.07)",
-  medium: "0 2px 8px rgba(0, 0, 0, 0.08)",
   large: "0 4px 16px rgba(0, 0, 0, 0.16)",
   action: "0 4px 8px rgba(79, 70, 229, 0.3)",
 };

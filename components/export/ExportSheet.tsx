@@ -56,7 +56,7 @@ export function ExportSheet({ errand, hasFooter, onClose }: Props) {
       }
     >
       <Text soft numberOfLines={1} ellipsizeMode="middle">
-        {alone ? name : t("export.documents", { count: documents.length })}
+        {alone ? name : t("common.documents", { count: documents.length })}
       </Text>
       <Segments<Format>
         label={t("export.format")}

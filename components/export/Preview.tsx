@@ -5,17 +5,16 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "@/constants/theme";
 import { formatBytes } from "@/core/format/bytes";
-import { useBackButton } from "@/hooks/useBackButton";
 import { useTheme } from "@/hooks/useTheme";
 import type { Copy } from "@/services/export";
 
 import type { ButtonProps } from "../Button";
-import { FlatHeader } from "../FlatHeader";
 import { Footer } from "../Footer";
 import { Icon } from "../Icon";
 import { IconButton } from "../IconButton";
 import { Text } from "../Text";
 import { PreviewPage } from "./PreviewPage";
+import { FullPanel } from "../overlay";
 
 interface Props {
   copies: Copy[];
@@ -28,20 +27,12 @@ export function Preview({ copies, limit, buttons, onBack }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [at, setAt] = useState(0);
-  useBackButton(true, onBack);
   const pages = copies.flatMap((copy) => copy.pages.map((_, index) => ({ copy, index })));
   const { copy } = pages[at];
   const place = t("common.pageOf", { page: at + 1, total: pages.length });
 
   return (
-    <View
-      role="dialog"
-      aria-modal
-      aria-label={t("export.preview")}
-      onAccessibilityEscape={() => onBack()}
-      style={[styles.fill, { backgroundColor: colors.card }]}
-    >
-      <FlatHeader title={t("export.preview")} subtitle={copy.fileName} onBack={onBack} />
+    <FullPanel title={t("export.preview")} subtitle={copy.fileName} onClose={onBack}>
       <View accessible style={[styles.verdict, { backgroundColor: colors.successTint }]}>
         <Icon name="check-circle-outline" color={colors.success} />
         <View style={styles.fill}>
@@ -58,7 +49,7 @@ export function Preview({ copies, limit, buttons, onBack }: Props) {
         <View style={styles.pager}>
           <IconButton
             icon="chevron-left"
-            label={t("export.previous")}
+            label={t("common.previousPage")}
             disabled={at === 0}
             onPress={() => setAt(at - 1)}
           />
@@ -67,14 +58,14 @@ export function Preview({ copies, limit, buttons, onBack }: Props) {
           </Text>
           <IconButton
             icon="chevron-right"
-            label={t("export.next")}
+            label={t("common.nextPage")}
             disabled={at === pages.length - 1}
             onPress={() => setAt(at + 1)}
           />
         </View>
       )}
       <Footer buttons={buttons} />
-    </View>
+    </FullPanel>
   );
 }
 

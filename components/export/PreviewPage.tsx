@@ -1,7 +1,5 @@
 // One page of a finished copy, drawn from the very file that will leave.
-import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { longerSide } from "@/core/geometry/sizes";
 import { useStored } from "@/hooks/useStored";
@@ -10,6 +8,7 @@ import { sayError } from "@/services/language";
 
 import { Notice } from "../Notice";
 import { Spinner } from "../Spinner";
+import { UncachedImage } from "../UncachedImage";
 import { Zoomable } from "../zoom";
 
 /** About a screen pixel for each at the deepest zoom, so that the preview hides no flaw. */
@@ -37,7 +36,7 @@ export function PreviewPage({ copy, index, label }: { copy: Copy; index: number;
       <Notice
         failed
         icon="image-off-outline"
-        title={t("export.noPreview")}
+        title={t("errors.cannotShow")}
         text={sayError(error)}
         buttons={[{ label: t("common.retry"), kind: "outline", onPress: refetch }]}
       />
@@ -46,18 +45,7 @@ export function PreviewPage({ copy, index, label }: { copy: Copy; index: number;
   if (!uri) return <Spinner />;
   return (
     <Zoomable size={pages[index]}>
-      <Image
-        accessible
-        accessibilityLabel={label}
-        source={{ uri }}
-        contentFit="fill"
-        cachePolicy="none"
-        allowDownscaling={false}
-        draggable={false}
-        style={styles.page}
-      />
+      <UncachedImage accessible accessibilityLabel={label} uri={uri} allowDownscaling={false} />
     </Zoomable>
   );
 }
-
-const styles = StyleSheet.create({ page: { flex: 1 } });

@@ -33,7 +33,7 @@ export async function handOver(ctx: Context, outlet: Outlet, copies: Parcel[], s
 
   const place = outlet === "downloads" ? sharing.downloads : await pickers.folder();
   if (!place) return false;
-  const title = i18n.t("export.saving");
+  const title = i18n.t("common.saving");
   const names = await withProgress(ctx, { title }, (job) => saveCopies(copies, place, job));
   if (!names) return false;
   const facts = { folder: place.label, name: names[0], total: names.length };

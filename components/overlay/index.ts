@@ -1,5 +1,6 @@
 export { choose } from "./choose";
 export { Dialog } from "./Dialog";
+export { FullPanel } from "./FullPanel";
 export { type MenuItem, showMenu } from "./menu";
 export { OverlayHost } from "./OverlayHost";
 export { withProgress } from "./progress";

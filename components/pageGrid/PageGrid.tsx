@@ -2,8 +2,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { askForPage } from "../askForPage";
 import { Chip, ChipRow } from "../Chip";
+import { askForPage } from "../dialogs";
 import { type MenuItem, toast } from "../overlay";
 import type { Tile } from "./PageTile";
 import { SortableTiles } from "./SortableTiles";

@@ -16,12 +16,12 @@ export function usePageActions() {
     open: () => Promise<string>,
   ): Record<"edit" | "crop" | "retake", MenuItem> => ({
     edit: {
-      label: t("pages.edit"),
+      label: t("edit.title"),
       icon: "auto-fix",
       onPress: async () => navigate("SmartEdit", { pageId: await open() }),
     },
     crop: {
-      label: t("pages.crop"),
+      label: t("crop.title"),
       icon: "crop",
       onPress: async () => navigate("Crop", { pageId: await open() }),
     },

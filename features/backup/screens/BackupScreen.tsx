@@ -23,7 +23,7 @@ export function BackupScreen({ navigation }: ScreenProps<"Backup">) {
   const used = useStorageUsed();
   const { startBackup, startRestore } = useBackup();
   const subtitle =
-    used && `${t("settings.count", { count: used.count })} • ${format.bytes(used.bytes)}`;
+    used && `${t("common.documents", { count: used.count })} • ${format.bytes(used.bytes)}`;
   return (
     <Screen>
       <HeaderCard title={t("backup.title")} subtitle={subtitle} onBack={navigation.goBack} />

@@ -1,4 +1,5 @@
 // Making, renaming and deleting folders, and moving documents between them.
+import { NameDialog } from "@/components/dialogs";
 import { choose, confirm, present, showMenu, toast } from "@/components/overlay";
 import type { Option } from "@/components/Segments";
 import {
@@ -12,7 +13,6 @@ import type { Context } from "@/services/context";
 import { i18n } from "@/services/language";
 import { getDocument } from "@/services/library";
 
-import { NameDialog } from "../components/NameDialog";
 import { endSelection } from "../store/browsing";
 
 /** Asks for a new folder's name, or for another name for the one given. */

@@ -1,4 +1,5 @@
 // A document's menu, and the details sheet that repeats its main actions.
+import { askToRename } from "@/components/dialogs";
 import { exportDocument, shareDocuments } from "@/components/export";
 import { type MenuItem, present, showMenu } from "@/components/overlay";
 import type { Entry } from "@/services/catalogue";
@@ -7,7 +8,7 @@ import { say } from "@/services/language";
 import { getDocument, updateDocument } from "@/services/library";
 import type { MessageKey } from "@/types/messages";
 
-import { duplicate, merge, remove, rename } from "./documents";
+import { duplicate, merge, remove } from "./documents";
 import { move } from "./folders";
 import { DetailsSheet } from "../components/DetailsSheet";
 import type { Reach } from "../hooks/useReach";
@@ -31,7 +32,7 @@ export function showDocumentMenu(reach: Reach, document: Entry): Promise<void> {
   const main = [
     item("common.share", "share-variant-outline", () => shareDocuments(ctx, [id])),
     item("files.export", "tray-arrow-down", () => exportDocument(ctx, id)),
-    item("files.rename", "pencil-outline", () => rename(document)),
+    item("files.rename", "pencil-outline", () => askToRename(document)),
   ];
   const last = item("common.delete", "trash-can-outline", () => remove(ctx, [id]));
   const star = () => updateDocument(ctx.db, id, { favourite: !favourite });
@@ -39,7 +40,7 @@ export function showDocumentMenu(reach: Reach, document: Entry): Promise<void> {
   return showMenu(document.name, [
     ...main,
     item("files.duplicate", "content-copy", () => duplicate(reach, id)),
-    item("pages.title", "view-grid-outline", () =>
+    item("pages.title", "file-document-multiple-outline", () =>
       navigation.navigate("ManagePages", { documentId: id }),
     ),
     item("files.moveTo", "folder-move-outline", () => move(ctx, [id])),

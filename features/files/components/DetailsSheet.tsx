@@ -33,7 +33,7 @@ function useFacts(document: Document): [label: string, value: string][] {
   const { ocrState, ocrLanguages } = document;
   const languages = ocrLanguages.map((language) => t(`languages.${language}`)).join(", ");
   return [
-    [t("files.date"), moment(document.docDate)],
+    [t("common.date"), moment(document.docDate)],
     [t("files.details.changed"), moment(document.updatedAt)],
     [t("files.details.pdfSize"), pdfBytes ? format.bytes(pdfBytes) : "–"],
     [t("files.details.storage"), format.bytes(document.sizeBytes)],

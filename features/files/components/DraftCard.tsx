@@ -6,13 +6,14 @@ import { useStore } from "zustand";
 import { Bar } from "@/components/Bar";
 import { ButtonRow } from "@/components/ButtonRow";
 import { Card } from "@/components/Card";
+import { askToDiscardScan } from "@/components/dialogs";
 import { Icon } from "@/components/Icon";
-import { attempt, confirm } from "@/components/overlay";
+import { attempt } from "@/components/overlay";
 import { Text } from "@/components/Text";
 import { GUTTER, SPACE } from "@/constants/theme";
 import { useDraftPages } from "@/hooks/useDraft";
 import { useTheme } from "@/hooks/useTheme";
-import { discardDraft, draftStore } from "@/services/draft";
+import { draftStore } from "@/services/draft";
 
 import { useReach } from "../hooks/useReach";
 
@@ -27,16 +28,6 @@ export function DraftCard() {
   function goOn() {
     if (documentId) navigation.navigate("ManagePages", { documentId });
     else navigation.navigate("Review");
-  }
-
-  async function discard() {
-    const agreed = await confirm({
-      title: t("files.draft.discard"),
-      text: t("files.draft.discardWarning", { count }),
-      action: t("common.discard"),
-      danger: true,
-    });
-    if (agreed) await discardDraft(ctx, documentId);
   }
 
   return (
@@ -55,7 +46,10 @@ export function DraftCard() {
         </View>
         <ButtonRow
           buttons={[
-            { label: t("common.discard"), onPress: () => attempt(discard) },
+            {
+              label: t("common.discard"),
+              onPress: () => attempt(() => askToDiscardScan(ctx, documentId)),
+            },
             { label: t("files.draft.continue"), onPress: goOn },
           ]}
         />

@@ -32,7 +32,7 @@ function ShelfTools() {
   const sortBy = useSetting("sortBy");
 
   async function chooseOrder() {
-    const options = ORDERS.map((order) => ({ ...order, label: t(`files.${order.value}`) }));
+    const options = ORDERS.map((order) => ({ ...order, label: t(`common.${order.value}`) }));
     const chosen = await choose(t("files.sortBy"), options, sortBy);
     if (chosen) await changeSettings(ctx, { sortBy: chosen });
   }
@@ -63,8 +63,8 @@ export function ListCaption({ view }: { view: Listed }) {
   const { total, items } = view;
 
   function words() {
-    if (tooShort) return t("files.search.tooShort", { least: MIN_QUERY_LENGTH });
-    if (view.phase === "shelf") return t("files.documents", { count: total });
+    if (tooShort) return t("common.tooShort", { least: MIN_QUERY_LENGTH });
+    if (view.phase === "shelf") return t("common.documents", { count: total });
     const found =
       total > items.length
         ? t("files.search.best", { shown: items.length, total })

@@ -50,7 +50,7 @@ export function SelectionBar({ view }: { view: Listed }) {
           <Text weight="bold" aria-live="polite" style={styles.count}>
             {t("files.selected", { documents: selected.length })}
           </Text>
-          <Button kind="plain" label={t("files.selectAll")} onPress={() => attempt(selectAll)} />
+          <Button kind="plain" label={t("common.selectAll")} onPress={() => attempt(selectAll)} />
         </View>
         <ActionTiles
           actions={selectionActions(reach, selected)}

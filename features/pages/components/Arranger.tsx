@@ -46,7 +46,7 @@ export function Arranger({ document, pages }: { document: Document; pages: Page[
         actions={
           <IconButton
             icon={none ? "select-all" : "select-off"}
-            label={t(none ? "pages.selectAll" : "pages.selectNone")}
+            label={t(none ? "common.selectAll" : "pages.selectNone")}
             onPress={() => setTicked(Object.fromEntries(entries.map(({ id }) => [id, none])))}
           />
         }

@@ -1,7 +1,6 @@
 // A saved page, drawn small by the engine.
-import { Image } from "expo-image";
-import { StyleSheet } from "react-native";
 
+import { UncachedImage } from "@/components/UncachedImage";
 import { longerSide } from "@/core/geometry/sizes";
 import { useStored } from "@/hooks/useStored";
 import { THUMBNAIL_SIDE } from "@/services/thumbnails";
@@ -14,14 +13,5 @@ export function SavedPicture({ path, page }: { path: string; page: Page }) {
     tables: [],
     read: ({ engine }, signal) => engine.call("showPage", view, { priority: "screen", signal }),
   });
-  return (
-    <Image
-      accessibilityLabel=""
-      source={uri}
-      contentFit="contain"
-      cachePolicy="none"
-      draggable={false}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return uri ? <UncachedImage uri={uri} contentFit="contain" /> : null;
 }

@@ -3,6 +3,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
+import { askToDiscard } from "@/components/dialogs";
 import { attempt, confirm, hideToast, toast, withProgress } from "@/components/overlay";
 import { useApp } from "@/hooks/useApp";
 import { useOneAtATime } from "@/hooks/useOneAtATime";
@@ -21,14 +22,8 @@ export function usePlanJobs(document: Document, changed: boolean) {
 
   usePreventRemove(true, ({ data }) => {
     if (saved.current) return navigation.dispatch(data.action);
-    const question = {
-      title: t("pages.discardTitle"),
-      text: t("pages.discardText"),
-      action: t("common.discard"),
-      danger: true,
-    };
     void (async () => {
-      if (changed && !(await confirm(question))) return;
+      if (changed && !(await askToDiscard(t("pages.discardText")))) return;
       hideToast();
       navigation.dispatch(data.action);
       await attempt(() => discardDraft(ctx, document.id));
@@ -40,7 +35,7 @@ export function usePlanJobs(document: Document, changed: boolean) {
     const text = warnings.map(say).join("\n");
     if (text && !(await confirm({ title: t("pages.goOn"), text, action: t("common.save") })))
       return;
-    return withProgress(ctx, { title: t("scan.saving"), countsPages: true }, (progress) =>
+    return withProgress(ctx, { title: t("common.saving"), countsPages: true }, (progress) =>
       job(ctx, document.id, plan, progress),
     );
   }
@@ -59,7 +54,7 @@ export function usePlanJobs(document: Document, changed: boolean) {
     const result = await run(extractPages, plan);
     if (!result) return;
     toast(t("pages.savedCopy", { name: result.name }), {
-      label: t("pages.open"),
+      label: t("common.open"),
       onPress: () => navigation.push("Viewer", { documentId: result.id }),
     });
   }

@@ -17,7 +17,7 @@ export function useSaveScan(onSaved: (documents: Document[]) => void): () => voi
   const [askAlone, saveAlone] = [useOneAtATime(), useOneAtATime()];
 
   const save = (choices: SaveChoices) =>
-    withProgress(ctx, { title: t("scan.saving"), countsPages: true }, (job) =>
+    withProgress(ctx, { title: t("common.saving"), countsPages: true }, (job) =>
       saveDraft(ctx, choices, job),
     );
 

@@ -22,7 +22,7 @@ export function CropScreen({ route }: ScreenProps<"Crop">) {
   const [chosen, setChosen] = useState<Quad | null>();
   const stored = page?.recipe.corners ?? null;
   const corners = chosen === undefined ? stored : chosen;
-  const { back, cancel, apply, applying } = useLeaving(
+  const { back, cancel, buttons } = useLeaving(
     page && !sameCrop(corners, stored) ? { [page.id]: { corners } } : {},
   );
 
@@ -35,12 +35,7 @@ export function CropScreen({ route }: ScreenProps<"Crop">) {
         {(scene, frame) => <CropEditor scene={scene} frame={frame} {...crop} />}
       </PageStage>
       <CropModes {...crop} />
-      <Footer
-        buttons={[
-          { label: t("common.cancel"), onPress: cancel },
-          { label: t("common.apply"), disabled: applying, onPress: apply },
-        ]}
-      />
+      <Footer buttons={buttons} />
     </Screen>
   );
 }

@@ -28,7 +28,7 @@ export function SmartEditScreen({ navigation, route }: ScreenProps<"SmartEdit">)
     useStore(history);
   const [tools, setTools] = useState(FIRST_TOOLS);
   const adjust = (changes: Partial<Tools>) => setTools((old) => ({ ...old, ...changes }));
-  const { back, cancel, apply, applying } = useLeaving(edits);
+  const { back, cancel, buttons } = useLeaving(edits);
   const page = useDraftPage(pageId);
   const pageIds = useDraftPages(page?.documentId).map(({ id }) => id);
 
@@ -58,7 +58,7 @@ export function SmartEditScreen({ navigation, route }: ScreenProps<"SmartEdit">)
             />
             <IconButton
               icon="crop"
-              label={t("edit.crop")}
+              label={t("crop.title")}
               onPress={() => navigation.navigate("Crop", { pageId })}
             />
           </>
@@ -86,12 +86,7 @@ export function SmartEditScreen({ navigation, route }: ScreenProps<"SmartEdit">)
           <BrushOptions tools={tools} onChange={adjust} />
         )}
       </ToolPanel>
-      <Footer
-        buttons={[
-          { label: t("common.cancel"), onPress: cancel },
-          { label: t("common.apply"), disabled: applying, onPress: apply },
-        ]}
-      />
+      <Footer buttons={buttons} />
     </Screen>
   );
 }

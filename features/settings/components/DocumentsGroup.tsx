@@ -40,7 +40,7 @@ export function DocumentsGroup() {
       />
       <Row
         label={t("settings.storage")}
-        hint={used && t("settings.count", { count: used.count })}
+        hint={used && t("common.documents", { count: used.count })}
         value={used && format.bytes(used.bytes)}
       />
     </Group>

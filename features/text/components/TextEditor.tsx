@@ -5,8 +5,9 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ButtonRow } from "@/components/ButtonRow";
+import { askToDiscard } from "@/components/dialogs";
 import { Input } from "@/components/Input";
-import { attempt, confirm, present } from "@/components/overlay";
+import { attempt, present } from "@/components/overlay";
 import { Scrim } from "@/components/overlay/Scrim";
 import { Text } from "@/components/Text";
 import { COLUMN, SPACE } from "@/constants/theme";
@@ -26,8 +27,7 @@ function TextEditor({ page, saved, onClose }: { page: Page; saved: string; onClo
   const number = { page: page.index + 1 };
 
   async function leave() {
-    const question = { title: t("text.discardTitle"), text: t("text.discardText"), danger: true };
-    if (typed === saved || (await confirm({ ...question, action: t("common.discard") }))) onClose();
+    if (typed === saved || (await askToDiscard(t("text.discardText")))) onClose();
   }
 
   async function save() {

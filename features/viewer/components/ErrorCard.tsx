@@ -3,10 +3,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import type { ButtonProps } from "@/components/Button";
+import { askToDelete } from "@/components/dialogs";
 import { Notice } from "@/components/Notice";
-import { attempt, confirm } from "@/components/overlay";
+import { attempt } from "@/components/overlay";
 import { useApp } from "@/hooks/useApp";
-import { deleteDocuments, getDocument } from "@/services/library";
 import type { MessageKey } from "@/types/messages";
 
 export function ErrorCard({ documentId, reason }: { documentId: string; reason: MessageKey }) {
@@ -15,16 +15,7 @@ export function ErrorCard({ documentId, reason }: { documentId: string; reason: 
   const navigation = useNavigation();
 
   async function deleteEntry() {
-    const { name } = await getDocument(ctx.db, documentId);
-    const agreed = await confirm({
-      title: t("viewer.broken.confirm", { name }),
-      text: t("viewer.broken.confirmHint"),
-      action: t("common.delete"),
-      danger: true,
-    });
-    if (!agreed) return;
-    await deleteDocuments(ctx, [documentId]);
-    navigation.goBack();
+    if (await askToDelete(ctx, [documentId])) navigation.goBack();
   }
 
   const back: ButtonProps = { label: t("common.back"), onPress: navigation.goBack };

@@ -42,7 +42,7 @@ export function ViewerHeader({ marking }: { marking: boolean }) {
     { label: t("viewer.tools.signature"), icon: TOOL_ICONS.signature, onPress: () => sign(visit) },
     { label: t("viewer.tools.pen"), icon: TOOL_ICONS.pen, onPress: () => setMode(visit, "pen") },
     {
-      label: t("viewer.pages"),
+      label: t("pages.title"),
       icon: "file-document-multiple-outline",
       onPress: () => navigation.navigate("ManagePages", { documentId }),
     },

@@ -33,7 +33,7 @@ export function useSearch(typed: string): Message | null {
   const hits = data?.hits;
   useEffect(() => showHits(visit, hits ?? []), [visit, hits]);
 
-  if (!canSearch(typed)) return { key: "viewer.search.short", values: { least: MIN_QUERY_LENGTH } };
+  if (!canSearch(typed)) return { key: "common.tooShort", values: { least: MIN_QUERY_LENGTH } };
   if (error) return explain(error);
   if (data?.unread) return { key: "viewer.search.unread", values: { count: data.unread } };
   if (hits?.length) return null;

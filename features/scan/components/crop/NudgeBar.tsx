@@ -9,6 +9,7 @@ import { choose } from "@/components/overlay";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { FIXED, SPACE, TARGET } from "@/constants/theme";
+import { WAYS } from "@/constants/ways";
 import type { Point } from "@/types/geometry";
 
 import { GRIPS } from "./grips";
@@ -18,13 +19,6 @@ export const NUDGE_BAR = TARGET + SPACE.sm;
 
 /** In dp: about two millimetres of an A4 page that fills the screen. */
 const STEP = 3;
-
-const ARROWS = [
-  { way: "left", by: { x: -STEP, y: 0 } },
-  { way: "up", by: { x: 0, y: -STEP } },
-  { way: "down", by: { x: 0, y: STEP } },
-  { way: "right", by: { x: STEP, y: 0 } },
-] as const;
 
 interface Props {
   grip: number;
@@ -54,13 +48,13 @@ export function NudgeBar({ grip, onGrip, onNudge }: Props) {
         </Text>
         <Icon name="menu-down" size={18} color={FIXED.white} />
       </Touchable>
-      {ARROWS.map(({ way, by }) => (
+      {WAYS.map(({ way, x, y }) => (
         <IconButton
           key={way}
           icon={`arrow-${way}`}
-          label={t(`crop.move.${way}`)}
+          label={t(`common.nudge.${way}`)}
           color={FIXED.white}
-          onPress={() => onNudge(by)}
+          onPress={() => onNudge({ x: x * STEP, y: y * STEP })}
         />
       ))}
     </Bar>

@@ -27,7 +27,7 @@ export function PageStage({ page, children }: Props) {
       <Notice
         failed
         icon="image-broken-variant"
-        title={t("edit.cannotShow")}
+        title={t("errors.cannotShow")}
         text={sayError(state.error)}
         buttons={[{ label: t("common.retry"), kind: "outline", onPress: state.retry }]}
       />

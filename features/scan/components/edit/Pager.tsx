@@ -7,8 +7,8 @@ import { IconButton } from "@/components/IconButton";
 import { FIXED, SPACE, TARGET } from "@/constants/theme";
 
 const WAYS = [
-  { by: -1, side: "left", label: "edit.previous" },
-  { by: 1, side: "right", label: "edit.next" },
+  { by: -1, side: "left", label: "common.previousPage" },
+  { by: 1, side: "right", label: "common.nextPage" },
 ] as const;
 
 interface Props {

@@ -56,7 +56,7 @@ export function SaveDialog({ earlier, onSave, onCancel }: Props) {
       ]}
     >
       <TextField
-        label={t("scan.name")}
+        label={t("common.name")}
         value={choices.name}
         placeholder={autoName(pattern, date)}
         onChangeText={(name) => change({ name })}

@@ -3,7 +3,8 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useLayoutEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { attempt, confirm } from "@/components/overlay";
+import { askToDiscard } from "@/components/dialogs";
+import { attempt } from "@/components/overlay";
 import { useApp } from "@/hooks/useApp";
 import { useBackButton } from "@/hooks/useBackButton";
 import { changeRecipes } from "@/services/draft";
@@ -20,13 +21,7 @@ export function useLeaving(edits: Record<string, Partial<Recipe>>) {
   const cancel = () => navigation.isFocused() && navigation.goBack();
 
   async function back() {
-    const question = {
-      title: t("edit.discardTitle"),
-      text: t("edit.discardText"),
-      action: t("common.discard"),
-      danger: true,
-    };
-    if (Object.keys(edits).length === 0 || (await confirm(question))) cancel();
+    if (Object.keys(edits).length === 0 || (await askToDiscard(t("edit.discardText")))) cancel();
   }
 
   async function apply() {
@@ -42,5 +37,9 @@ export function useLeaving(edits: Record<string, Partial<Recipe>>) {
   // On iOS, a stroke to the right would swipe the screen away.
   useLayoutEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
-  return { back, cancel, apply, applying };
+  const buttons = [
+    { label: t("common.cancel"), onPress: cancel },
+    { label: t("common.apply"), disabled: applying, onPress: apply },
+  ];
+  return { back, cancel, buttons };
 }

@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { ColourDots } from "@/components/ColourDots";
-import { attempt, confirm, Dialog, present } from "@/components/overlay";
+import { askToDiscard } from "@/components/dialogs";
+import { attempt, Dialog, present } from "@/components/overlay";
 import { Range } from "@/components/Range";
 import { TextField } from "@/components/TextField";
 import { FONT_SIZE } from "@/constants/limits";
@@ -55,13 +56,11 @@ function NoteDialog({ visit, page, original, onClose }: Props) {
   }
 
   async function leave() {
-    const question = {
-      title: t("viewer.note.discard"),
-      text: t("viewer.note.discardHint"),
-      action: t("common.discard"),
-      danger: true,
-    };
-    if (text.trim() === original.text.trim() || (await confirm(question))) onClose();
+    if (
+      text.trim() === original.text.trim() ||
+      (await askToDiscard(t("viewer.note.discardHint"), t("viewer.note.discard")))
+    )
+      onClose();
   }
 
   return (

@@ -7,7 +7,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { ColourDots } from "@/components/ColourDots";
 import { Footer } from "@/components/Footer";
-import { attempt } from "@/components/overlay";
+import { attempt, FullPanel } from "@/components/overlay";
 import { Segments } from "@/components/Segments";
 import { Text } from "@/components/Text";
 import { INK_SWATCHES } from "@/constants/swatches";
@@ -18,7 +18,6 @@ import { keepSignature } from "@/services/annotations";
 import type { InkMark } from "@/types/annotations";
 import type { Point } from "@/types/geometry";
 
-import { FullPanel } from "./FullPanel";
 import { InkShape } from "../pages/MarkShape";
 
 /** In dp on the pad, which is about twice as wide as a signature on a page. */

@@ -4,19 +4,18 @@ import { useTranslation } from "react-i18next";
 import { PixelRatio, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { present } from "@/components/overlay";
+import { FullPanel, present } from "@/components/overlay";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { UncachedImage } from "@/components/UncachedImage";
 import { Desk } from "@/components/zoom";
 import { A4 } from "@/constants/limits";
 import { FIXED, PALETTES, SPACE } from "@/constants/theme";
 import { fitInto } from "@/core/geometry/rects";
 import type { Page } from "@/types/library";
 
-import { FullPanel } from "./FullPanel";
 import { usePagePicture } from "../../hooks/usePagePicture";
 import { goTo, type Visit } from "../../store/visit";
-import { PagePicture } from "../pages/PagePicture";
 
 /** In dp: three columns on a phone, and more on a tablet. */
 const WIDEST_CELL = 150;
@@ -44,7 +43,7 @@ function Thumbnail({ visit, page, width, onClose }: Props & { page: Page; width:
       <View style={[styles.room, { height: room.h + 2 * RING }]}>
         <View style={[styles.ring, current && styles.current]}>
           <View style={[styles.paper, { width: w, height: h }]}>
-            {data?.index === index && <PagePicture uri={data.uri} />}
+            {data?.index === index && <UncachedImage uri={data.uri} />}
           </View>
         </View>
       </View>

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { askForPage } from "@/components/askForPage";
+import { askForPage } from "@/components/dialogs";
 import { ReadingBar } from "@/components/ReadingBar";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";

@@ -5,13 +5,13 @@ import { PixelRatio, StyleSheet } from "react-native";
 
 import { Spinner } from "@/components/Spinner";
 import { Text } from "@/components/Text";
+import { UncachedImage } from "@/components/UncachedImage";
 import { Pinned } from "@/components/zoom";
 import { FIXED, PALETTES, SPACE } from "@/constants/theme";
 import { partInView, rectInColumn } from "@/core/geometry/column";
 import { spell, wordsOf } from "@/core/text/lines";
 import type { Rect } from "@/types/geometry";
 
-import { PagePicture } from "./PagePicture";
 import type { Column } from "../../hooks/useColumn";
 import { usePageLines } from "../../hooks/usePageLines";
 import { usePagePicture } from "../../hooks/usePagePicture";
@@ -45,7 +45,7 @@ function SharpPart({ index, column: { slots, zoom, resting }, area }: Props & { 
           sharpAt={part.sharpAt}
           style={styles.part}
         >
-          <PagePicture uri={part.uri} onLoad={() => setDecoded(part)} />
+          <UncachedImage uri={part.uri} onLoad={() => setDecoded(part)} />
         </Pinned>
       ),
   );
@@ -79,11 +79,11 @@ export function PageSheet({ index, column }: Props) {
         place={slots[index]}
         style={styles.paper}
       >
-        {data && <PagePicture uri={data.uri} />}
+        {data && <UncachedImage uri={data.uri} />}
         {!data && !error && inView && <Spinner color={PALETTES.light.primary} />}
         {error && (
           <Text color={PALETTES.light.softText} centred style={styles.failure}>
-            {t("viewer.pageFailed")}
+            {t("errors.cannotShow")}
           </Text>
         )}
       </Pinned>

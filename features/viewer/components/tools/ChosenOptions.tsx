@@ -1,6 +1,7 @@
 // Buttons for the chosen note or signature, which do all that dragging it can.
 import { useTranslation } from "react-i18next";
 
+import { WAYS } from "@/constants/ways";
 import { resizeMark, shiftMark } from "@/core/annotations";
 import type { Annotation } from "@/types/annotations";
 import type { Page } from "@/types/library";
@@ -9,13 +10,6 @@ import { type BarAction, BarButtons, OptionsBar } from "./OptionsBar";
 import { useVisit } from "../../hooks/useVisit";
 import { setMode, showMark } from "../../store/visit";
 import { editNote } from "../dialogs/NoteDialog";
-
-const WAYS = [
-  { way: "left", x: -1, y: 0 },
-  { way: "up", x: 0, y: -1 },
-  { way: "down", x: 0, y: 1 },
-  { way: "right", x: 1, y: 0 },
-] as const;
 
 /** A press moves the mark by this share of the width in view, so zooming in makes it finer. */
 const NUDGE = 1 / 50;
@@ -34,7 +28,7 @@ export function ChosenOptions({ mark, page }: { mark: Annotation; page: Page }) 
 
   const moves = WAYS.map(({ way, x, y }): BarAction => ({
     icon: `arrow-${way}`,
-    label: t(`viewer.chosen.${way}`),
+    label: t(`common.nudge.${way}`),
     onPress() {
       const step = (page.width * NUDGE) / visit.state.getState().zoom;
       return become(shiftMark(mark, { x: x * step, y: y * step }, page));

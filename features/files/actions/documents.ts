@@ -1,23 +1,18 @@
 // What can be done to documents. Each asks what it must, does it, and says how it went.
-import { confirm, present, toast, withProgress } from "@/components/overlay";
-import { anySigned, duplicateDocument, type Entry } from "@/services/catalogue";
+import { askToDelete } from "@/components/dialogs";
+import { confirm, toast, withProgress } from "@/components/overlay";
+import { anySigned, duplicateDocument } from "@/services/catalogue";
 import type { Context } from "@/services/context";
 import { i18n } from "@/services/language";
-import { deleteDocuments, getDocument } from "@/services/library";
 import { mergeDocuments } from "@/services/pages";
 
-import { RenameDialog } from "../components/RenameDialog";
 import type { Reach } from "../hooks/useReach";
 import { endSelection } from "../store/browsing";
 
 /** A toast's action, for a new document that the list in view may not show. */
 export function offerToOpen({ navigation }: Reach, documentId: string) {
   const onPress = () => navigation.navigate("Viewer", { documentId });
-  return { label: i18n.t("files.open"), onPress };
-}
-
-export function rename(document: Entry): Promise<void> {
-  return present((close) => <RenameDialog document={document} onClose={close} />);
+  return { label: i18n.t("common.open"), onPress };
 }
 
 export async function duplicate(reach: Reach, id: string): Promise<void> {
@@ -42,19 +37,5 @@ export async function merge(reach: Reach, ids: string[]): Promise<void> {
 }
 
 export async function remove(ctx: Context, ids: string[]): Promise<void> {
-  const count = ids.length;
-  const { name } = await getDocument(ctx.db, ids[0]);
-  const agreed = await confirm({
-    title:
-      count === 1
-        ? i18n.t("files.deleteOne", { name })
-        : i18n.t("files.deleteMany", { documents: count }),
-    text: i18n.t("files.deleteWarning"),
-    action: i18n.t("common.delete"),
-    danger: true,
-  });
-  if (!agreed) return;
-  await deleteDocuments(ctx, ids);
-  endSelection(ctx);
-  toast(i18n.t("files.deleted", { count }));
+  if (await askToDelete(ctx, ids)) endSelection(ctx);
 }

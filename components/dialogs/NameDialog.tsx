@@ -3,16 +3,17 @@ import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInput } from "react-native";
 
-import { Chip, ChipGroup } from "@/components/Chip";
-import { Dialog } from "@/components/overlay";
-import { Text } from "@/components/Text";
-import { TextField } from "@/components/TextField";
 import { explain } from "@/core/jobs";
 import { nameProblem } from "@/core/names";
 import { useOneAtATime } from "@/hooks/useOneAtATime";
 import { useTheme } from "@/hooks/useTheme";
 import { say } from "@/services/language";
 import type { Message } from "@/types/messages";
+
+import { Chip, ChipGroup } from "../Chip";
+import { Dialog } from "../overlay";
+import { Text } from "../Text";
+import { TextField } from "../TextField";
 
 interface Props {
   title: string;
@@ -61,7 +62,7 @@ export function NameDialog({ title, name, suggestion, onSave, onClose }: Props) 
         selectTextOnFocus
         autoCorrect={false}
         returnKeyType="done"
-        label={t("files.name")}
+        label={t("common.name")}
         value={typed}
         problem={problem && say(problem)}
         onChangeText={type}

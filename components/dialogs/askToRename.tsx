@@ -1,16 +1,18 @@
 // Renames a document, and offers its first page's heading as the name.
 import { useTranslation } from "react-i18next";
 
-import { toast } from "@/components/overlay";
 import { tidyName } from "@/core/names";
 import { useApp } from "@/hooks/useApp";
 import { useStored } from "@/hooks/useStored";
 import { type Entry, renameDocument } from "@/services/catalogue";
 import { headingOf, TEXT_TABLES } from "@/services/text";
 
+import { present, toast } from "../overlay";
 import { NameDialog } from "./NameDialog";
 
-export function RenameDialog({ document, onClose }: { document: Entry; onClose(): void }) {
+type Named = Pick<Entry, "id" | "name">;
+
+function RenameDialog({ document, onClose }: { document: Named; onClose(): void }) {
   const { t } = useTranslation();
   const ctx = useApp();
   const { data: heading } = useStored({
@@ -34,4 +36,8 @@ export function RenameDialog({ document, onClose }: { document: Entry; onClose()
       onClose={onClose}
     />
   );
+}
+
+export function askToRename(document: Named): Promise<void> {
+  return present((close) => <RenameDialog document={document} onClose={close} />);
 }

@@ -5,9 +5,9 @@ import { StyleSheet } from "react-native";
 
 import { fold } from "@/core/text/fold";
 
-import { Chip, ChipGroup } from "./Chip";
-import { Dialog, present } from "./overlay";
-import { TextField } from "./TextField";
+import { Chip, ChipGroup } from "../Chip";
+import { Dialog, present } from "../overlay";
+import { TextField } from "../TextField";
 
 interface Question {
   title: string;

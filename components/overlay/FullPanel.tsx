@@ -1,10 +1,11 @@
-// A layer of the overlay that covers the whole Viewer, under a flat header of its own.
+// A layer that covers the whole screen, under a flat header of its own.
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { FlatHeader } from "@/components/FlatHeader";
 import { useBackButton } from "@/hooks/useBackButton";
 import { useTheme } from "@/hooks/useTheme";
+
+import { FlatHeader } from "../FlatHeader";
 
 interface Props {
   title: string;
