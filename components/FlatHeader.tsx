@@ -17,7 +17,7 @@ interface Props {
   subtitle?: string;
   onBack(): void;
   /** Makes the titles a button. */
-  titleAction?: { label: string; onPress(): void };
+  titleAction?: { hint: string; onPress(): void };
   /** Icon buttons. */
   actions?: ReactNode;
 }
@@ -45,7 +45,7 @@ export function FlatHeader({ title, subtitle, onBack, titleAction, actions }: Pr
       <IconButton icon="arrow-left" label={t("common.back")} onPress={onBack} />
       {titleAction ? (
         <Touchable
-          aria-label={titleAction.label}
+          accessibilityHint={titleAction.hint}
           onPress={titleAction.onPress}
           style={styles.titles}
         >

@@ -1,13 +1,12 @@
 // Where the reading of a document's text stands.
 import { useStore } from "zustand";
 
-import { getDocument } from "@/services/library";
 import { failureStore, readingStore } from "@/services/ocr";
 import type { Progress } from "@/types/jobs";
 import type { Message } from "@/types/messages";
 
 import { useApp } from "./useApp";
-import { useStored } from "./useStored";
+import { useDocument } from "./useDocument";
 
 type Reading =
   | { state: "idle" }
@@ -18,11 +17,7 @@ export function useReading(documentId: string): Reading {
   const ctx = useApp();
   const progress = useStore(readingStore(ctx), (all) => all[documentId]);
   const reason = useStore(failureStore(ctx), (all) => all[documentId]);
-  const { data: ocrState } = useStored({
-    key: ["ocrState", documentId],
-    tables: ["documents"],
-    read: async ({ db }) => (await getDocument(db, documentId)).ocrState,
-  });
+  const ocrState = useDocument(documentId)?.ocrState;
   if (progress) return { state: "running", ...progress };
   return reason || ocrState === "failed" ? { state: "stopped", reason } : { state: "idle" };
 }

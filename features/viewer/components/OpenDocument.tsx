@@ -3,6 +3,8 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 
+import { ReadingBar } from "@/components/ReadingBar";
+import { SPACE, TARGET } from "@/constants/theme";
 import { useApp } from "@/hooks/useApp";
 import { useBackButton } from "@/hooks/useBackButton";
 import type { ScreenProps, StackRoutes } from "@/types/routes";
@@ -15,6 +17,8 @@ import { PageArea } from "./pages/PageArea";
 import { SearchStrip } from "./search/SearchStrip";
 import { Toolbar } from "./tools/Toolbar";
 import { ViewerHeader } from "./ViewerHeader";
+import { useKeyboardShown } from "../hooks/useKeyboardShown";
+import { PagePill } from "./pages/PagePill";
 
 interface Props {
   opened: Opened;
@@ -28,6 +32,8 @@ export function OpenDocument({ opened, params }: Props) {
   const mode = useStore(visit.state, (state) => state.mode);
   const broken = useStore(visit.state, (state) => state.broken);
   const marking = mode !== null && mode !== "search";
+  // On a small phone, the keyboard and all the bars together would hide the page.
+  const typing = useKeyboardShown() && mode === "search";
 
   useBookmark(visit);
   useBackButton(useIsFocused() && mode !== null && !broken, () => setMode(visit, null));
@@ -42,8 +48,13 @@ export function OpenDocument({ opened, params }: Props) {
     <VisitContext value={visit}>
       <ViewerHeader marking={marking} />
       {mode === "search" && <SearchStrip firstQuery={params.query} />}
-      <PageArea marking={marking} />
-      <Toolbar />
+      <PageArea>
+        {!typing && <PagePill />}
+        {!typing && !marking && (
+          <ReadingBar documentId={params.documentId} bottom={TARGET + SPACE.md} />
+        )}
+      </PageArea>
+      {!typing && <Toolbar />}
     </VisitContext>
   );
 }

@@ -2,9 +2,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { askToRename } from "@/components/dialogs";
 import { FlatHeader } from "@/components/FlatHeader";
 import { IconButton } from "@/components/IconButton";
 import { attempt, type MenuItem, showMenu } from "@/components/overlay";
+import { useDocument } from "@/hooks/useDocument";
 
 import { useMarks, useVisit, useVisitState } from "../hooks/useVisit";
 import { setMode, showMark } from "../store/visit";
@@ -31,7 +33,8 @@ export function ViewerHeader({ marking }: { marking: boolean }) {
   const navigation = useNavigation();
   const visit = useVisit();
   const page = useVisitState("page") + 1;
-  const { id: documentId, name } = visit.document;
+  const { id, name } = useDocument(visit.document.id) ?? visit.document;
+  const rename = () => askToRename({ id, name });
 
   const thumbnails = {
     label: t("viewer.thumbnails"),
@@ -44,9 +47,10 @@ export function ViewerHeader({ marking }: { marking: boolean }) {
     {
       label: t("pages.title"),
       icon: "file-document-multiple-outline",
-      onPress: () => navigation.navigate("ManagePages", { documentId }),
+      onPress: () => navigation.navigate("ManagePages", { documentId: id }),
     },
     thumbnails,
+    { label: t("files.rename"), icon: "pencil-outline", onPress: rename },
   ];
 
   return (
@@ -54,6 +58,7 @@ export function ViewerHeader({ marking }: { marking: boolean }) {
       title={name}
       subtitle={t("common.pageOf", { page, total: visit.pages.length })}
       onBack={navigation.goBack}
+      titleAction={{ hint: t("files.rename"), onPress: rename }}
       actions={
         <>
           {marking && <StepButton step="undo" />}
