@@ -11,15 +11,17 @@ import { SortableTiles } from "./SortableTiles";
 /** Every tile that can be dragged is mounted, and 500 of them take seconds even on a computer. */
 const BATCH = 50;
 
-interface Props {
+interface Props<Page> {
   hint: string;
-  tiles: Tile[];
+  pages: Page[];
+  describe(page: Page, index: number): Tile;
   onOrder(ids: string[]): void;
 }
 
-export function PageGrid({ hint, tiles, onOrder }: Props) {
+export function PageGrid<Page extends { id: string }>(props: Props<Page>) {
+  const { hint, pages, describe, onOrder } = props;
   const { t } = useTranslation();
-  const ids = tiles.map(({ id }) => id);
+  const ids = pages.map(({ id }) => id);
   const total = ids.length;
   const starts = Array.from({ length: Math.ceil(total / BATCH) }, (_, at) => at * BATCH);
   const [wanted, setWanted] = useState(0);
@@ -52,9 +54,10 @@ export function PageGrid({ hint, tiles, onOrder }: Props) {
     return moves.filter((item) => item !== false);
   }
 
-  const shown = tiles
-    .slice(start, end)
-    .map((tile, at) => ({ ...tile, menu: [...tile.menu, ...movesOf(start + at)] }));
+  const tiles = pages.slice(start, end).map((page, at) => {
+    const tile = describe(page, start + at);
+    return { ...tile, menu: [...tile.menu, ...movesOf(start + at)] };
+  });
 
   return (
     <>
@@ -77,7 +80,7 @@ export function PageGrid({ hint, tiles, onOrder }: Props) {
       <SortableTiles
         key={start}
         hint={hint}
-        tiles={shown}
+        tiles={tiles}
         onOrder={(batch) => onOrder([...ids.slice(0, start), ...batch, ...ids.slice(end)])}
       />
     </>

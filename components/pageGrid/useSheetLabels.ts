@@ -7,12 +7,14 @@ import type { DraftPage } from "@/types/draft";
 export function useSheetLabels(pages: Partial<Pick<DraftPage, "kind">>[]) {
   const { t } = useTranslation();
   const sheets = groupBySheet(pages);
-  const labels = sheets.flatMap((sides, at) =>
-    sides.map(({ kind }, side) =>
-      t(kind !== "card" ? "common.page" : side === 0 ? "pages.front" : "pages.back", {
-        page: at + 1,
-      }),
-    ),
+  const places = sheets.flatMap((sides, at) =>
+    sides.map(({ kind }, side) => ({ kind, side, page: at + 1 })),
   );
-  return { labels, count: t("common.pages", { count: sheets.length }) };
+
+  function labelAt(index: number): string {
+    const { kind, side, page } = places[index];
+    return t(kind !== "card" ? "common.page" : side === 0 ? "pages.front" : "pages.back", { page });
+  }
+
+  return { labelAt, count: t("common.pages", { count: sheets.length }) };
 }

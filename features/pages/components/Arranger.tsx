@@ -11,7 +11,7 @@ import { MAX_PDF_PAGES } from "@/constants/limits";
 import type { Document, Page } from "@/types/library";
 
 import { SelectionBar } from "./SelectionBar";
-import { usePlan } from "../hooks/usePlan";
+import { type Entry, usePlan } from "../hooks/usePlan";
 import { usePlanJobs } from "../hooks/usePlanJobs";
 import { useSavedTile } from "../hooks/useSavedTile";
 
@@ -22,20 +22,20 @@ export function Arranger({ document, pages }: { document: Document; pages: Page[
   const { save, extract } = usePlanJobs(document, changed);
   const describeDraft = useDraftTile();
   const describeSaved = useSavedTile(document);
-  const { labels, count } = useSheetLabels(entries.map(({ draft }) => draft ?? {}));
+  const { labelAt, count } = useSheetLabels(entries.map(({ draft }) => draft ?? {}));
   const [ticked, setTicked] = useState<Record<string, boolean>>({});
   const selected = entries.filter(({ id }) => ticked[id]);
   const none = selected.length === 0;
 
-  const tiles = entries.map((entry, at): Tile => ({
+  const tileOf = (entry: Entry, at: number): Tile => ({
     ...(entry.draft ? describeDraft(entry.draft) : describeSaved(entry)),
     id: entry.id,
-    label: labels[at],
+    label: labelAt(at),
     selected: ticked[entry.id] ?? false,
     onPress: () => setTicked((old) => ({ ...old, [entry.id]: !old[entry.id] })),
     onRotate: () => rotate([entry]),
     onDelete: () => remove([entry]),
-  }));
+  });
 
   return (
     <>
@@ -57,7 +57,7 @@ export function Arranger({ document, pages }: { document: Document; pages: Page[
         onRotate={() => rotate(selected)}
         onDelete={() => remove(selected)}
       />
-      <PageGrid hint={t("pages.selectHint")} tiles={tiles} onOrder={setOrder} />
+      <PageGrid hint={t("pages.selectHint")} pages={entries} describe={tileOf} onOrder={setOrder} />
       <Footer
         buttons={[
           {

@@ -11,6 +11,7 @@ import { Screen } from "@/components/Screen";
 import { useApp } from "@/hooks/useApp";
 import { useDraftPages } from "@/hooks/useDraft";
 import { orderPages, removePage, rotatePage } from "@/services/draft";
+import type { DraftPage } from "@/types/draft";
 import type { ScreenProps } from "@/types/routes";
 
 import { useDiscardScan } from "../hooks/useDiscardScan";
@@ -21,7 +22,7 @@ export function ReviewScreen({ navigation }: ScreenProps<"Review">) {
   const ctx = useApp();
   const pages = useDraftPages();
   const describe = useDraftTile();
-  const { labels, count } = useSheetLabels(pages);
+  const { labelAt, count } = useSheetLabels(pages);
 
   const toFiles = () => navigation.popTo("Tabs", { screen: "Files" });
   const discard = useDiscardScan(toFiles);
@@ -47,14 +48,14 @@ export function ReviewScreen({ navigation }: ScreenProps<"Review">) {
     });
   }
 
-  const tiles = pages.map((page, at): Tile => ({
+  const tileOf = (page: DraftPage, at: number): Tile => ({
     ...describe(page),
     id: page.id,
-    label: labels[at],
+    label: labelAt(at),
     onPress: () => navigation.navigate("SmartEdit", { pageId: page.id }),
     onRotate: () => attempt(() => rotatePage(ctx, page.id)),
     onDelete: () => attempt(() => remove(page.id)),
-  }));
+  });
 
   return (
     <Screen>
@@ -75,7 +76,8 @@ export function ReviewScreen({ navigation }: ScreenProps<"Review">) {
         <>
           <PageGrid
             hint={t("pages.hint")}
-            tiles={tiles}
+            pages={pages}
+            describe={tileOf}
             onOrder={(ids) => attempt(() => orderPages(ctx, ids))}
           />
           <Footer buttons={[addMore, { label: t("common.save"), onPress: save }]} />

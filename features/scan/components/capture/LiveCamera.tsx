@@ -1,7 +1,7 @@
 // The working camera with its controls. It holds the camera for as long as it is mounted.
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Bar } from "@/components/Bar";
 import { Segments } from "@/components/Segments";
@@ -13,7 +13,7 @@ import { groupBySheet } from "@/services/draft";
 import type { Shutter } from "@/types/device";
 import type { DraftPage, Placement } from "@/types/draft";
 
-import { PageStrip, STRIP_HEIGHT } from "./PageStrip";
+import { PageStrip } from "./PageStrip";
 import { ShutterBar } from "./ShutterBar";
 import { TopBar } from "./TopBar";
 import { Viewfinder } from "./Viewfinder";
@@ -80,11 +80,7 @@ export function LiveCamera({
       <Text size={13} color={FIXED.onBar} centred aria-live="polite" style={styles.hint}>
         {full ? t("scan.limit", { limit: MAX_SCAN_PAGES }) : t(aim)}
       </Text>
-      {!retaking && (
-        <View style={styles.strip}>
-          <PageStrip pages={pages} />
-        </View>
-      )}
+      {!retaking && <PageStrip pages={pages} />}
       <ShutterBar
         gallery={{ disabled: full, onPress: onGallery }}
         shutter={{ disabled: full || !ready || shooting, onPress: shoot }}
@@ -98,5 +94,4 @@ export function LiveCamera({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   hint: { paddingHorizontal: SPACE.md, paddingVertical: 6 },
-  strip: { height: STRIP_HEIGHT },
 });

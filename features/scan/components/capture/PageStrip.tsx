@@ -1,57 +1,61 @@
 // The pages taken so far, cleaned. A tap on a flagged one goes straight to its remedy.
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useRef } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/Icon";
 import { showMenu } from "@/components/overlay";
-import { PagePicture, useDraftTile, useSheetLabels } from "@/components/pageGrid";
+import { PagePicture, type Tile, useDraftTile, useSheetLabels } from "@/components/pageGrid";
 import { Touchable } from "@/components/Touchable";
 import { FIXED, GUTTER, PALETTES, SPACE } from "@/constants/theme";
 import type { DraftPage } from "@/types/draft";
 
-export const STRIP_HEIGHT = 60;
+const THUMB = { width: 46, height: 60 };
+
+function Thumb({ label, picture, flag, menu }: Pick<Tile, "label" | "picture" | "flag" | "menu">) {
+  return (
+    <Touchable
+      aria-label={flag ? `${flag.text}. ${flag.remedy.label}: ${label}` : label}
+      onPress={() => (flag ? flag.remedy.onPress() : showMenu(label, menu))}
+      style={[styles.page, flag && styles.flagged]}
+    >
+      <PagePicture {...picture} />
+      {flag && (
+        <View style={[styles.badge, styles.flagged]}>
+          <Icon name={flag.remedy.icon} size={16} color={FIXED.black} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
 
 export function PageStrip({ pages }: { pages: DraftPage[] }) {
-  const scroller = useRef<ScrollView>(null);
+  const list = useRef<FlashListRef<DraftPage>>(null);
   const describe = useDraftTile();
-  const { labels } = useSheetLabels(pages);
+  const { labelAt } = useSheetLabels(pages);
   return (
-    <ScrollView
-      ref={scroller}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
-      style={styles.strip}
-      contentContainerStyle={styles.row}
-    >
-      {pages.map((page, at) => {
-        const { picture, flag, menu } = describe(page);
-        return (
-          <Touchable
-            key={page.id}
-            aria-label={flag ? `${flag.text}. ${flag.remedy.label}: ${labels[at]}` : labels[at]}
-            onPress={() => (flag ? flag.remedy.onPress() : showMenu(labels[at], menu))}
-            style={[styles.page, flag && styles.flagged]}
-          >
-            <PagePicture {...picture} />
-            {flag && (
-              <View style={[styles.badge, styles.flagged]}>
-                <Icon name={flag.remedy.icon} size={16} color={FIXED.black} />
-              </View>
-            )}
-          </Touchable>
-        );
-      })}
-    </ScrollView>
+    <View style={styles.strip}>
+      <FlashList
+        ref={list}
+        horizontal
+        data={pages}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => <Thumb {...describe(item)} label={labelAt(index)} />}
+        showsHorizontalScrollIndicator={false}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onContentSizeChange={(offset) => list.current?.scrollToOffset({ offset, animated: false })}
+        contentContainerStyle={styles.row}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0 },
-  row: { gap: SPACE.sm, paddingHorizontal: GUTTER },
+  strip: { height: THUMB.height },
+  row: { paddingHorizontal: GUTTER - SPACE.xs },
   page: {
-    width: 46,
-    height: STRIP_HEIGHT,
+    ...THUMB,
+    marginHorizontal: SPACE.xs,
     padding: 2,
     borderRadius: 6,
     backgroundColor: FIXED.glass,
