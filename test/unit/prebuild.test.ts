@@ -67,6 +67,12 @@ describe("Android", () => {
     expect(manifest("main")).toContain('WebView.MetricsOptOut" android:value="true"');
   });
 
+  test("text breaks where React Native measured that it would", () => {
+    expect(read("android/app/src/main/res/values/styles.xml")).toMatch(
+      /xmlns:tools=.*name="AppTheme"((?!<\/style>).)*useBoundsForWidth"[^>]*>false</,
+    );
+  });
+
   test("other apps can hand over PDFs and photos, and no links", () => {
     expect(new Set(found(manifest("main"), /mimeType="(.*?)"/g))).toEqual(
       new Set(["application/pdf", "image/*"]),
