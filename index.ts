@@ -5,7 +5,14 @@ import { createElement } from "react";
 
 import { App } from "@/app/App";
 import { phone } from "@/native";
+import { followTheme } from "@/native/theme";
+import type { Context } from "@/services/context";
 
 void preventAutoHideAsync();
 
-registerRootComponent(() => createElement(App, { device: phone, onSettled: () => hide() }));
+function onSettled(ctx: Context | null) {
+  if (ctx) followTheme(ctx);
+  hide();
+}
+
+registerRootComponent(() => createElement(App, { device: phone, onSettled }));

@@ -8,7 +8,7 @@ import { BackHandler } from "react-native";
 
 import { android, filesBelow, folders, pathOf, storeIn } from "./doubles/handset";
 import { openWith, shareSheet, willPickDocument } from "./doubles/otherApps";
-import { display, tapNotification, tray } from "./doubles/system";
+import { changeLook, display, look, tapNotification, tray } from "./doubles/system";
 import { crashing, Pdf, pdfLoads } from "./doubles/views";
 import { launch, pressBack, see, tap, until } from "./launch";
 import { checkWorklets } from "./worklets";
@@ -131,6 +131,26 @@ test("a file from another app opens, and a protected one is refused", async () =
   openWith(theirs("Scanned notice.pdf"));
   await until(() => expect(nativeView("reader")).not.toBeNull());
   expect(screen.getByText("Scanned notice")).toBeOnTheScreen();
+});
+
+test("the phone's own sheets and bar take the app's theme, also in a rebuilt window", async () => {
+  const seeLook = (app, buttons) =>
+    until(() => expect(look).toMatchObject({ app, barButtons: android ? buttons : "dark" }));
+  launch();
+  await tap("Settings", "tab");
+  await tap("Dark", "radio");
+  await seeLook("dark", "light");
+
+  screen.unmount();
+  look.app = "unspecified";
+  launch();
+  await seeLook("dark", "light");
+
+  await tap("Settings", "tab");
+  await tap("System", "radio");
+  await seeLook("unspecified", "dark");
+  changeLook({ phone: "dark" });
+  await seeLook("unspecified", "light");
 });
 
 test("a crash in a tab, a screen or a dialog shows a way back", async () => {

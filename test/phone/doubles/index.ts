@@ -14,7 +14,15 @@ import { eraseHandset, folders, uriOf } from "./handset";
 import { documentPicker, imagePicker, shareSheet } from "./otherApps";
 import { imageManipulator, mlKit } from "./pictures";
 import { sqlite } from "./sqlite";
-import { authentication, keepAwake, notifications, screenCapture, splashScreen } from "./system";
+import {
+  appearance,
+  authentication,
+  keepAwake,
+  navigationBar,
+  notifications,
+  screenCapture,
+  splashScreen,
+} from "./system";
 import { expoCamera, Pdf, WebView } from "./views";
 
 const NATIVE_HALVES = {
@@ -26,6 +34,7 @@ const NATIVE_HALVES = {
   ExpoLocalAuthentication: authentication,
   ExpoScreenCapture: screenCapture,
   ExpoKeepAwake: keepAwake,
+  ExpoNavigationBar: navigationBar,
   ExpoIntentLauncher: { startActivity: jest.fn() },
 };
 
@@ -46,6 +55,7 @@ const LIBRARIES = {
   "expo-notifications": notifications,
   "expo-splash-screen": splashScreen,
   "expo-sqlite": sqlite,
+  "react-native/Libraries/Utilities/NativeAppearance": { default: appearance },
   "react-native-blob-util": blobUtil,
   "react-native-pdf": Pdf,
   "react-native-safe-area-context": require("react-native-safe-area-context/jest/mock").default,

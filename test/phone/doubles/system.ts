@@ -1,7 +1,7 @@
 // The system's events, its notifications and its lock screen.
 import { EventEmitter } from "node:events";
 
-import { AppState, BackHandler, Linking, Platform } from "react-native";
+import { AppState, BackHandler, DeviceEventEmitter, Linking, Platform } from "react-native";
 
 import { android } from "./handset";
 
@@ -62,6 +62,25 @@ export const authentication = {
 };
 
 export const display = { secure: false, blur: 0, awake: new Set(), splash: false };
+
+export const look = { phone: "light", app: "unspecified", barButtons: "dark" };
+
+/** The window takes a change on its own thread, so it is heard of only later. */
+export function changeLook(change) {
+  setImmediate(() => {
+    Object.assign(look, change);
+    DeviceEventEmitter.emit("appearanceChanged", { colorScheme: appearance.getColorScheme() });
+  });
+}
+
+export const appearance = {
+  getColorScheme: () => (look.app === "unspecified" ? look.phone : look.app),
+  setColorScheme: (app) => changeLook({ app }),
+  addListener() {},
+  removeListeners() {},
+};
+
+export const navigationBar = { setStyle: async (style) => void (look.barButtons = style) };
 
 export const screenCapture = {
   preventScreenCapture: async () => void (display.secure = true),
