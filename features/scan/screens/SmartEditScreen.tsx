@@ -18,14 +18,15 @@ import { Pager } from "../components/edit/Pager";
 import { PageStage } from "../components/edit/PageStage";
 import { ToolPanel } from "../components/edit/ToolPanel";
 import { useLeaving } from "../hooks/edit/useLeaving";
-import { createHistory } from "../store/edit/history";
+import { createHistory, withTrial } from "../store/edit/history";
 import { FIRST_TOOLS, type Tools } from "../store/edit/tools";
 
 export function SmartEditScreen({ navigation, route }: ScreenProps<"SmartEdit">) {
   const { t } = useTranslation();
   const [history] = useState(() => createHistory(route.params.pageId));
-  const { pageId, edits, trial, past, future, turnTo, tryOut, change, undo, redo } =
-    useStore(history);
+  const now = useStore(history);
+  const { pageId, past, future, turnTo, tryOut, change, undo, redo } = now;
+  const edits = withTrial(now);
   const [tools, setTools] = useState(FIRST_TOOLS);
   const adjust = (changes: Partial<Tools>) => setTools((old) => ({ ...old, ...changes }));
   const { back, cancel, buttons } = useLeaving(edits);
@@ -35,7 +36,7 @@ export function SmartEditScreen({ navigation, route }: ScreenProps<"SmartEdit">)
   if (!page) return <PageGone title={t("edit.title")} onClose={cancel} />;
 
   const index = pageIds.indexOf(pageId);
-  const recipe = { ...page.recipe, ...edits[pageId], ...trial };
+  const recipe = { ...page.recipe, ...edits[pageId] };
   return (
     <Screen>
       <FlatHeader

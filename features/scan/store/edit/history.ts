@@ -28,6 +28,17 @@ export interface History extends Step {
   redo(): void;
 }
 
+/** A screen reader moves a slider without ever letting go of it, so a trial is kept too. */
+export function withTrial({
+  edits,
+  pageId,
+  trial,
+}: Pick<History, "edits" | "pageId" | "trial">): Edits {
+  return Object.keys(trial).length > 0
+    ? { ...edits, [pageId]: { ...edits[pageId], ...trial } }
+    : edits;
+}
+
 export function createHistory(firstPageId: string) {
   return createStore<History>((set) => {
     const travel = (from: "past" | "future", to: "past" | "future") => () =>
@@ -48,11 +59,14 @@ export function createHistory(firstPageId: string) {
       past: [],
       future: [],
       trial: {},
-      turnTo: (pageId) => set({ pageId, trial: {} }),
+      turnTo: (pageId) => set((now) => ({ pageId, edits: withTrial(now), trial: {} })),
       tryOut: (trial) => set({ trial }),
       change: (edit, pageIds) =>
-        set(({ edits, pageId, past }) => {
-          const changed = (pageIds ?? [pageId]).map((id) => [id, { ...edits[id], ...edit }]);
+        set(({ edits, pageId, trial, past }) => {
+          const changed = (pageIds ?? [pageId]).map((id) => [
+            id,
+            { ...edits[id], ...trial, ...edit },
+          ]);
           return {
             edits: { ...edits, ...Object.fromEntries(changed) },
             past: [...past, { edits, pageId }].slice(-UNDO_STEPS),
