@@ -25,7 +25,13 @@ export function Button({ label, icon, kind = "primary", style, onPress, ...rest 
     plain: { color: colors.primary },
   }[kind];
   return (
-    <Touchable {...rest} onPress={() => onPress()} style={[styles.button, frame, style]}>
+    <Touchable
+      // Otherwise Android dims the ground, the gradient and the label each by itself.
+      needsOffscreenAlphaCompositing
+      {...rest}
+      onPress={() => onPress()}
+      style={[styles.button, frame, style]}
+    >
       {kind === "primary" && <Gradient style={[StyleSheet.absoluteFill, styles.fill]} />}
       {icon && <Icon name={icon} size={20} color={color} />}
       <Text weight="semibold" color={color} centred style={styles.label}>

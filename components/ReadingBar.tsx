@@ -14,6 +14,7 @@ import { Bar } from "./Bar";
 import { Button } from "./Button";
 import { Card } from "./Card";
 import { IconButton } from "./IconButton";
+import { LiveText } from "./LiveText";
 import { attempt } from "./overlay";
 import { ProgressBar } from "./ProgressBar";
 import { Text } from "./Text";
@@ -42,9 +43,9 @@ export function ReadingBar({ documentId, bottom = 12 }: Props) {
     <Bar style={[styles.place, { bottom }]}>
       <Card style={[styles.bar, { borderColor: dark ? colors.outline : colors.border }]}>
         <View style={styles.words}>
-          <Text size={14} weight="semibold" aria-live="polite">
+          <LiveText size={14} weight="semibold">
             {t(running ? "text.reading" : "text.stopped")}
-          </Text>
+          </LiveText>
           {running && (
             <ProgressBar label={t("text.reading")} done={reading.done} total={reading.total} />
           )}

@@ -1,6 +1,6 @@
 // All text, in the bundled face that suits its script.
 import { Children, isValidElement, type ReactNode, useContext } from "react";
-import { Text as NativeText, type TextProps } from "react-native";
+import { Text as NativeText, type TextProps, useWindowDimensions } from "react-native";
 
 import { useTheme } from "@/hooks/useTheme";
 
@@ -33,14 +33,14 @@ export function Text({
 }: Props) {
   const { colors } = useTheme();
   const limit = useContext(TypeLimit);
+  // Android would scale the letters and the line by different amounts, and clip vowel signs.
+  const growth = Math.min(useWindowDimensions().fontScale, rest.maxFontSizeMultiplier ?? limit);
   return (
     <NativeText
-      maxFontSizeMultiplier={limit}
-      // On a phone, only a View knows aria-live by that name.
-      accessibilityLiveRegion={rest["aria-live"] === "polite" ? "polite" : undefined}
+      allowFontScaling={false}
       {...rest}
       style={[
-        typeFor(wordsOf(rest.children), size, weight),
+        typeFor(wordsOf(rest.children), size * growth, weight),
         { color: color ?? (soft ? colors.softText : colors.text) },
         centred && { textAlign: "center" },
         style,

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "@/hooks/useTheme";
 
 import { Input, type InputProps } from "./Input";
+import { LiveText } from "./LiveText";
 import { Text } from "./Text";
 
 interface Props extends Omit<InputProps, "onFocus" | "onBlur"> {
@@ -30,14 +31,13 @@ export function TextField({ problem, hint, style, ...input }: Props) {
         style={[styles.input, { borderColor: problem ? colors.danger : calmEdge }, style]}
       />
       {note !== undefined && (
-        <Text
+        <LiveText
           size={13}
           role={problem ? "alert" : undefined}
-          aria-live="polite"
           color={problem ? colors.danger : colors.softText}
         >
           {note}
-        </Text>
+        </LiveText>
       )}
     </View>
   );

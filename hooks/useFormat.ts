@@ -2,11 +2,13 @@
 import { useTranslation } from "react-i18next";
 
 import { formatBytes } from "@/core/format/bytes";
+import { plainly } from "@/core/typed/plain";
 
 function formatsFor(language: string) {
   const dated = (options: Intl.DateTimeFormatOptions) => {
     const format = new Intl.DateTimeFormat(`${language}-IN-u-nu-latn`, options);
-    return (date: string | Date) => format.format(new Date(date));
+    // Hermes on iOS ignores the digits that the locale asks for.
+    return (date: string | Date) => format.format(new Date(date)).replace(/[०-९]+/g, plainly);
   };
   return {
     date: dated({ day: "numeric", month: "short", year: "numeric" }),

@@ -14,6 +14,7 @@ import { Icon } from "../Icon";
 import { IconButton } from "../IconButton";
 import { Text } from "../Text";
 import { PreviewPage } from "./PreviewPage";
+import { LiveText } from "../LiveText";
 import { FullPanel } from "../overlay";
 
 interface Props {
@@ -53,9 +54,9 @@ export function Preview({ copies, limit, buttons, onBack }: Props) {
             disabled={at === 0}
             onPress={() => setAt(at - 1)}
           />
-          <Text size={14} weight="semibold" aria-live="polite">
+          <LiveText size={14} weight="semibold">
             {place}
-          </Text>
+          </LiveText>
           <IconButton
             icon="chevron-right"
             label={t("common.nextPage")}

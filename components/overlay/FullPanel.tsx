@@ -2,6 +2,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useBackButton } from "@/hooks/useBackButton";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -17,6 +18,7 @@ interface Props {
 export function FullPanel({ title, subtitle, onClose, children }: Props) {
   const { colors } = useTheme();
   useBackButton(true, onClose);
+  useAnnouncement(title);
   return (
     <View
       role="dialog"

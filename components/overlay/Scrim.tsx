@@ -12,6 +12,7 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { FIXED, SHADOWS, SPACE } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useBackButton } from "@/hooks/useBackButton";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -29,6 +30,7 @@ export function Scrim({ label, onClose, firm, place, panel, children }: Props) {
   const { colors, duration, reduceMotion } = useTheme();
   const paddingTop = useSafeAreaInsets().top + SPACE.md;
   useBackButton(true, onClose);
+  useAnnouncement(label);
   return (
     <Animated.View
       entering={reduceMotion ? undefined : FadeIn.duration(duration)}

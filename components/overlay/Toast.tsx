@@ -1,9 +1,10 @@
 // A short word about what just happened, with at most one action.
 import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { FIXED, SHADOWS, SPACE, TARGET } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
@@ -15,8 +16,8 @@ const MS_PER_LETTER = 30;
 export function Toast({ text, action }: { text: string; action?: ToastAction }) {
   const bottom = useSafeAreaInsets().bottom + 132;
 
+  useAnnouncement(text);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
     const timer = setTimeout(hideToast, (action ? 6000 : 2500) + text.length * MS_PER_LETTER);
     return () => clearTimeout(timer);
   }, [text, action]);

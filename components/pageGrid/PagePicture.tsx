@@ -38,5 +38,5 @@ export function PagePicture({ image, turn, busy }: Picture) {
 const styles = StyleSheet.create({
   frame: { flex: 1, alignItems: "center", justifyContent: "center", pointerEvents: "none" },
   image: { position: "absolute" },
-  busy: { padding: 6, borderRadius: 16 },
+  busy: { width: 32, height: 32, borderRadius: 16 },
 });

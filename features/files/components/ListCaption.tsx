@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/Chip";
 import { IconButton } from "@/components/IconButton";
+import { LiveText } from "@/components/LiveText";
 import { attempt, choose } from "@/components/overlay";
-import { Text } from "@/components/Text";
 import { MIN_QUERY_LENGTH } from "@/constants/limits";
 import { SPACE, TARGET } from "@/constants/theme";
 import { useApp } from "@/hooks/useApp";
@@ -74,9 +74,9 @@ export function ListCaption({ view }: { view: Listed }) {
 
   return (
     <View style={styles.line}>
-      <Text size={13} weight="semibold" soft aria-live="polite" style={styles.words}>
+      <LiveText size={13} weight="semibold" soft style={styles.words}>
         {words()}
-      </Text>
+      </LiveText>
       {view.phase === "shelf" && <ShelfTools />}
     </View>
   );

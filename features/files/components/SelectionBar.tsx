@@ -6,8 +6,8 @@ import { Bar } from "@/components/Bar";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
+import { LiveText } from "@/components/LiveText";
 import { attempt } from "@/components/overlay";
-import { Text } from "@/components/Text";
 import { GUTTER, SHADOWS, SPACE } from "@/constants/theme";
 import { useOneAtATime } from "@/hooks/useOneAtATime";
 import { useSetting } from "@/hooks/useSetting";
@@ -47,9 +47,9 @@ export function SelectionBar({ view }: { view: Listed }) {
             label={t("files.endSelection")}
             onPress={() => endSelection(ctx)}
           />
-          <Text weight="bold" aria-live="polite" style={styles.count}>
+          <LiveText weight="bold" style={styles.count}>
             {t("files.selected", { documents: selected.length })}
-          </Text>
+          </LiveText>
           <Button kind="plain" label={t("common.selectAll")} onPress={() => attempt(selectAll)} />
         </View>
         <ActionTiles

@@ -8,6 +8,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Gradient } from "@/components/Gradient";
 import { Icon } from "@/components/Icon";
+import { LiveText } from "@/components/LiveText";
 import { Text } from "@/components/Text";
 import { FIXED, SPACE } from "@/constants/theme";
 import { useApp } from "@/hooks/useApp";
@@ -43,9 +44,9 @@ export function LockScreen({ gate }: { gate: Gate }) {
       <Text role="heading" size={24} weight="bold" centred>
         {t("lock.title")}
       </Text>
-      <Text centred aria-live="polite" color={refused ? colors.danger : colors.softText}>
+      <LiveText centred color={refused ? colors.danger : colors.softText}>
         {t(refused ? "lock.refused" : "lock.hint")}
-      </Text>
+      </LiveText>
       <Button
         icon="fingerprint"
         label={t("lock.unlock")}

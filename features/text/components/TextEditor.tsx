@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ButtonRow } from "@/components/ButtonRow";
 import { askToDiscard } from "@/components/dialogs";
 import { Input } from "@/components/Input";
+import { LiveText } from "@/components/LiveText";
 import { attempt, present } from "@/components/overlay";
 import { Scrim } from "@/components/overlay/Scrim";
 import { Text } from "@/components/Text";
@@ -56,9 +57,9 @@ function TextEditor({ page, saved, onClose }: { page: Page; saved: string; onClo
         onChangeText={setTyped}
         style={[styles.input, { borderColor: problem ? colors.danger : colors.primary }]}
       />
-      <Text size={13} aria-live="polite" color={problem ? colors.danger : colors.softText}>
+      <LiveText size={13} color={problem ? colors.danger : colors.softText}>
         {problem ? say(problem) : t("text.editHint")}
-      </Text>
+      </LiveText>
       <ButtonRow
         buttons={[
           { label: t("common.cancel"), onPress: leave },

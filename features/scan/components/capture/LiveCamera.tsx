@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Bar } from "@/components/Bar";
+import { LiveText } from "@/components/LiveText";
 import { Segments } from "@/components/Segments";
 import { Text } from "@/components/Text";
 import { MAX_SCAN_PAGES } from "@/constants/limits";
@@ -77,9 +78,9 @@ export function LiveCamera({
       >
         <Preview ref={camera} torch={torch} onReady={() => setReady(true)} onError={onBroken} />
       </Viewfinder>
-      <Text size={13} color={FIXED.onBar} centred aria-live="polite" style={styles.hint}>
+      <LiveText size={13} color={FIXED.onBar} centred style={styles.hint}>
         {full ? t("scan.limit", { limit: MAX_SCAN_PAGES }) : t(aim)}
-      </Text>
+      </LiveText>
       {!retaking && <PageStrip pages={pages} />}
       <ShutterBar
         gallery={{ disabled: full, onPress: onGallery }}

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useSharedValue, withSequence, withTiming } from "react-native-reanimated";
 
-import { Text } from "@/components/Text";
+import { LiveText } from "@/components/LiveText";
 import { FIXED, SHADOWS, SPACE } from "@/constants/theme";
 import { fitInto, wholeOf } from "@/core/geometry/rects";
 import { useTheme } from "@/hooks/useTheme";
@@ -41,9 +41,9 @@ export function Viewfinder({ counter, shots, card, children }: Props) {
         {card && <View style={styles.card} />}
         {counter !== undefined && (
           <View style={styles.counter}>
-            <Text size={14} weight="semibold" color={FIXED.white} aria-live="polite">
+            <LiveText size={14} weight="semibold" color={FIXED.white}>
               {counter}
-            </Text>
+            </LiveText>
           </View>
         )}
       </View>

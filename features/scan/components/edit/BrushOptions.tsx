@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 
 import { ColourDots } from "@/components/ColourDots";
 import { IconButton } from "@/components/IconButton";
+import { LiveText } from "@/components/LiveText";
 import { Range } from "@/components/Range";
-import { Text } from "@/components/Text";
 import { BRUSH_SIZE } from "@/constants/limits";
 import { INK_SWATCHES } from "@/constants/swatches";
 import { useTheme } from "@/hooks/useTheme";
@@ -65,9 +65,9 @@ export function BrushOptions({ tools, onChange }: Props) {
             )
           }
         >
-          <Text size={13} soft aria-live="polite">
+          <LiveText size={13} soft>
             {t(picking ? "edit.dropperHint" : "edit.eraserHint")}
-          </Text>
+          </LiveText>
         </PanelRow>
       )}
       <PanelRow>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Chip, ChipRow } from "@/components/Chip";
 import { Icon } from "@/components/Icon";
+import { LiveText } from "@/components/LiveText";
 import { toast } from "@/components/overlay";
 import { Range } from "@/components/Range";
 import { Text } from "@/components/Text";
@@ -54,9 +55,9 @@ export function FilterOptions({ recipe: { filter, threshold }, pageIds, change, 
             onSettle={(value) => change({ threshold: value })}
           />
         ) : (
-          <Text size={13} soft aria-live="polite">
+          <LiveText size={13} soft>
             {t(`edit.filterHints.${filter}`)}
-          </Text>
+          </LiveText>
         )}
       </PanelRow>
       <View role="radiogroup" aria-label={t("edit.tools.filter")}>

@@ -10,7 +10,7 @@ import Days from "react-native-ui-datepicker";
 import { Bar } from "@/components/Bar";
 import { typeFor } from "@/components/fonts";
 import { IconButton } from "@/components/IconButton";
-import { Text } from "@/components/Text";
+import { LiveText } from "@/components/LiveText";
 import { TARGET } from "@/constants/theme";
 import { useFormat } from "@/hooks/useFormat";
 import { useTheme } from "@/hooks/useTheme";
@@ -43,9 +43,9 @@ export function Calendar({ day, onChange }: { day: Date; onChange(day: Date): vo
     <View style={styles.calendar}>
       <Bar style={styles.header}>
         {arrows.slice(0, 2)}
-        <Text size={16} weight="semibold" centred aria-live="polite" style={styles.month}>
+        <LiveText size={16} weight="semibold" centred style={styles.month}>
           {month}
-        </Text>
+        </LiveText>
         {arrows.slice(2)}
       </Bar>
       <Days

@@ -5,8 +5,8 @@ import { Keyboard, StyleSheet, View } from "react-native";
 
 import { Bar } from "@/components/Bar";
 import { IconButton } from "@/components/IconButton";
+import { LiveText } from "@/components/LiveText";
 import { SearchField } from "@/components/SearchField";
-import { Text } from "@/components/Text";
 import { GUTTER, SPACE } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -50,16 +50,16 @@ export function SearchStrip({ firstQuery = "" }: { firstQuery?: string }) {
         />
       </View>
       <View style={styles.row}>
-        <View accessible aria-live="polite" style={styles.status}>
+        <View accessible style={styles.status}>
           {count && (
-            <Text size={14} weight="semibold">
+            <LiveText role="alert" size={14} weight="semibold">
               {count}
-            </Text>
+            </LiveText>
           )}
           {remark && (
-            <Text size={13} soft>
+            <LiveText size={13} soft>
               {t(remark.key, remark.values)}
-            </Text>
+            </LiveText>
           )}
         </View>
         <IconButton

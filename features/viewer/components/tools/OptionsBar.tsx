@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 
 import type { IconName } from "@/components/Icon";
 import { IconButton } from "@/components/IconButton";
+import { LiveText } from "@/components/LiveText";
 import { attempt } from "@/components/overlay";
-import { Text } from "@/components/Text";
 import { FIXED, SPACE } from "@/constants/theme";
 
 export interface BarAction {
@@ -41,9 +41,9 @@ export function OptionsBar({ hint, actions = [], children }: Props) {
   return (
     <View style={styles.bar}>
       <View style={styles.row}>
-        <Text size={12} color={FIXED.onBar} aria-live="polite" style={styles.hint}>
+        <LiveText size={12} color={FIXED.onBar} style={styles.hint}>
           {hint}
-        </Text>
+        </LiveText>
         <BarButtons actions={actions} />
       </View>
       <View style={styles.row}>{children}</View>
