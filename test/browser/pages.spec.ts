@@ -1,5 +1,7 @@
+import { PDFDocument } from "pdf-lib";
+
 import { lookAtPdf, numbersIn } from "@/test/support/numbered";
-import { pdfFaults, pdfPixels } from "@/test/support/readers";
+import { pdfFaults, pdfInfo, pdfPixels } from "@/test/support/readers";
 
 import { scannerOf } from "./support/scanner";
 import { expect, test } from "./support/test";
@@ -62,4 +64,40 @@ test("a pile of bills is saved apart, merged, rearranged and extracted from", as
   await app.tap("Open");
   const extract = await share();
   expect([extract.name, numbersIn(extract.file)]).toEqual(["Bill - merged - extract.pdf", [4]]);
+});
+
+test("a long PDF is rearranged within a batch and across two, and renamed in the Viewer", async ({
+  app,
+  page,
+}) => {
+  const { drag, share } = scannerOf(app, page);
+  const pdf = await PDFDocument.create();
+  const numbers = Array.from({ length: 53 }, (_, at) => at + 1);
+  for (const number of numbers)
+    pdf
+      .addPage([200 + number, 300])
+      .drawText("This is one of the pages in the report", { x: 10, y: 150, size: 9 });
+  await app.tap("Import");
+  await app.pickFiles({
+    name: "Long.pdf",
+    mimeType: "application/pdf",
+    buffer: Buffer.from(await pdf.save()),
+  });
+  await app.tap("Options for Long");
+  await app.tap("Manage pages");
+  await app.choose("Pages 51 to 53");
+  await drag("Page 52", "Page 51");
+  await app.tap("Options: Page 53");
+  await app.answer("Move to position");
+  await app.answer("First");
+  await app.tap("Save as new");
+  await page.getByRole("heading", { name: /^Long/ }).click();
+  await page.getByLabel("Name", { exact: true }).fill("Sorted");
+  await app.answer("Save");
+  await expect(page.getByRole("heading", { name: "Sorted" })).toBeVisible();
+
+  const { name, file } = await share();
+  const widths = [...pdfInfo(file, "-l", "53").matchAll(/Page +\d+ size: +(\d+)/g)];
+  expect(name).toBe("Sorted.pdf");
+  expect(widths.map(([, width]) => width - 200)).toEqual([53, ...numbers.slice(0, 50), 52, 51]);
 });
