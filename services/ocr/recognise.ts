@@ -1,4 +1,4 @@
-// The device's recogniser takes one picture at a time, the most urgent first.
+// The device's recogniser takes one page at a time, the most urgent first.
 import { addTurn } from "@/core/geometry/turns";
 import { createTurns, type Turn } from "@/core/jobs";
 import { SCRIPTS } from "@/core/text/languages";
@@ -9,14 +9,13 @@ import type { RecognisedLine, Script } from "@/types/recogniser";
 
 import { type Context, perApp } from "../context";
 
-export const recogniserTurns = perApp(createTurns);
+const pageTurns = perApp(createTurns);
 
 /** Android also reads text that lies sideways or upside down, and says so by its angle. */
 function withTurn(line: RecognisedLine): RecognisedLine {
   return { ...line, turn: addTurn(0, 90 * Math.round((line.angle ?? 0) / 90)) };
 }
 
-/** The caller has the recogniser's turn. */
 export async function runModel(ctx: Context, path: string, script: Script, languages: Language[]) {
   if (!languages.some((language) => SCRIPTS[language] === script)) return [];
   const blocks = await ctx.device.recogniser.read(path, script, languages);
@@ -31,7 +30,7 @@ export function recogniseLines(
   languages: Language[],
   turn: Turn,
 ): Promise<RecognisedLine[]> {
-  return recogniserTurns(ctx)(async () => {
+  return pageTurns(ctx)(async () => {
     const devanagari = runModel(ctx, path, "devanagari", languages);
     const latin = runModel(ctx, path, "latin", languages);
     // Even if one fails, the turn lasts until both are done with the picture.

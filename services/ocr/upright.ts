@@ -1,17 +1,20 @@
 // Auto-rotate: reads the inkiest patch of a page at the quarter turns, the likeliest first, and
 // keeps the one at which it reads best.
 import { LANGUAGES } from "@/constants/languages";
-import type { Turn } from "@/core/jobs";
+import { createTurns, type Turn } from "@/core/jobs";
 import { mergeReadings } from "@/core/text/merge";
 import { bestTurn, isSurelyRead, judgeTrial, nextTurn, type Trial } from "@/core/text/upright";
 import type { Rotation } from "@/types/geometry";
 
-import type { Context } from "../context";
+import { type Context, perApp } from "../context";
 import { withScratch } from "../storage";
-import { recogniserTurns, runModel } from "./recognise";
+import { runModel } from "./recognise";
 
 /** Small print is still 20 pixels high in the largest patch. */
 const PATCH = { maxSide: 900, quality: 0.85 };
+
+/** Patches are small and have a line of their own, so a shot never waits for a page to be read. */
+const patchTurns = perApp(createTurns);
 
 /** ML Kit's Devanagari model reads Latin too, so most print needs no second one. */
 async function readPatch(ctx: Context, path: string) {
@@ -36,7 +39,6 @@ export async function findUprightTurn(ctx: Context, path: string, when: Turn): P
   return withScratch(ctx, async (folder) => {
     const patchAt = (turn: Rotation) => `${folder}/${turn}.jpg`;
     await ctx.device.images.redraw(path, patchAt(0), { ...PATCH, crop });
-    // One turn serves all the trials, or a whole page would be read between any two.
-    return recogniserTurns(ctx)(() => tryTurns(ctx, patchAt), when);
+    return patchTurns(ctx)(() => tryTurns(ctx, patchAt), when);
   }).catch(() => 0);
 }
