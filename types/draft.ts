@@ -28,6 +28,8 @@ export interface DraftPage {
   photoPath: string;
   /** Null until the shot has been normalised. Nothing can be drawn from it before that. */
   photoSize: Size | null;
+  /** A large photo at half its size, from the "crop" step on. */
+  halfPath: string | null;
   /** The size of the file as it came, which the page must not outgrow. */
   photoBytes: number;
   recipe: Recipe;

@@ -45,6 +45,7 @@ async function addPage(
           removed: false,
           kind: isCard ? "card" : "paper",
           cleaned: false,
+          halfPath: null,
           recipe: isCard ? UNFILTERED : INITIAL_RECIPE,
           chosen: [],
           foundCorners: null,

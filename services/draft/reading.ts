@@ -4,7 +4,7 @@ import type { DraftPage } from "@/types/draft";
 import type { Context } from "../context";
 import { forgetReadings, isReadAhead, readAhead } from "../ocr";
 import { getSettings } from "../settings";
-import { draftStore, pagesOf } from "./store";
+import { type Draft, pagesOf } from "./store";
 
 /** A card's sides are read only once they lie on one sheet. */
 function finalPictureOf({ kind, steps, drawing }: DraftPage): string[] {
@@ -13,14 +13,12 @@ function finalPictureOf({ kind, steps, drawing }: DraftPage): string[] {
 }
 
 /** Also forgets the readings of pictures that have been changed or removed. */
-export function nextReading(ctx: Context): (() => Promise<void>) | undefined {
-  const draft = draftStore(ctx).getState();
+export function readNextPage(ctx: Context, draft: Draft): Promise<void> | undefined {
   const pictures = pagesOf(draft).flatMap(finalPictureOf);
   forgetReadings(ctx, (documentId, path) => documentId === null && !pictures.includes(path));
 
   const languages = draft.savingIn ?? getSettings(ctx).defaultLangs;
-  const isTurning = draft.pages.some(({ steps }) => steps[0] === "turn");
-  if (isTurning || languages.length === 0) return undefined;
+  if (languages.length === 0) return undefined;
   const unread = pictures.find((path) => !isReadAhead(ctx, path, languages));
-  return unread ? () => readAhead(ctx, unread, languages) : undefined;
+  return unread ? readAhead(ctx, unread, languages) : undefined;
 }

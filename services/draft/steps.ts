@@ -6,7 +6,7 @@ import type { DraftPage, Step } from "@/types/draft";
 
 import type { Context } from "../context";
 import type { Queries } from "../database";
-import { bitmapTurns, encodeScan, renderPage } from "../imaging";
+import { bitmapTurns, encodeScan, findPage, halvePhoto, renderPage } from "../imaging";
 import { findUprightTurn } from "../ocr";
 import { writeThenCommit } from "../storage";
 import { normalisePhoto, turnPicture } from "./photo";
@@ -55,25 +55,27 @@ function normalise(ctx: Context, page: DraftPage) {
   });
 }
 
-async function crop(ctx: Context, page: DraftPage) {
-  const find = () => ctx.engine.call("findPage", { path: page.photoPath }, ON_SCREEN);
-  const { corners, blurred } = await bitmapTurns(ctx)(find)
-    // Without the engine the photo stays whole, and can still be saved.
-    .catch(() => ({ corners: null, blurred: false }));
-  await ctx.db.transaction((tx) =>
-    finish(tx, page, "photoPath", ({ recipe, chosen }) => ({
-      foundCorners: corners,
-      blurred,
-      recipe: chosen.includes("corners") ? recipe : { ...recipe, corners },
-    })),
-  );
+function crop(ctx: Context, page: DraftPage) {
+  const { photoPath, photoSize } = page;
+  const to = `${folderOfPage(page.id)}/half.jpg`;
+  return writeThenCommit(ctx, to, async () => {
+    const halfPath = photoSize && (await halvePhoto(ctx, photoPath, photoSize, to));
+    const { corners, blurred } = await findPage(ctx, { photoPath, halfPath }, ON_SCREEN);
+    return (tx) =>
+      finish(tx, page, "photoPath", ({ recipe, chosen }) => ({
+        halfPath,
+        foundCorners: corners,
+        blurred,
+        recipe: chosen.includes("corners") ? recipe : { ...recipe, corners },
+      }));
+  });
 }
 
-function writePage(ctx: Context, { photoPath, recipe, drawing }: DraftPage, to: string) {
+function writePage(ctx: Context, { photoPath, halfPath, recipe, drawing }: DraftPage, to: string) {
   // Turning the last drawing takes a fraction of the time, and none of the JS thread's.
   return drawing && isSame({ ...drawing.recipe, rotation: recipe.rotation }, recipe)
     ? turnPicture(ctx, drawing.path, to, addTurn(recipe.rotation, -drawing.recipe.rotation))
-    : renderPage(ctx, { photoPath, recipe, to }, ON_SCREEN);
+    : renderPage(ctx, { photoPath, halfPath, recipe, to }, ON_SCREEN);
 }
 
 function draw(ctx: Context, page: DraftPage) {

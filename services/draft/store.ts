@@ -25,6 +25,7 @@ export const draftPages = defineTable<DraftPage & { position: number; removed: b
     cleaned: "flag",
     photoPath: "plain",
     photoSize: "json",
+    halfPath: "plain",
     photoBytes: "plain",
     recipe: "json",
     chosen: "json",

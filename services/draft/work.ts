@@ -4,22 +4,21 @@ import type { DraftPage, FinishedPage, Step } from "@/types/draft";
 import type { Job } from "@/types/jobs";
 
 import type { Context } from "../context";
-import { nextReading } from "./reading";
+import { readNextPage } from "./reading";
 import { groupBySheet } from "./sheets";
 import { doNextStep } from "./steps";
 import { type Draft, draftStore, mirrorDraft, pagesOf } from "./store";
 
-/** Each lane takes one page at a time. They keep different threads busy, so they run together. */
-const LANES: Step[][] = [["normalise", "crop"], ["draw"], ["turn"], ["encode"]];
+/**
+ * Each lane takes one page at a time. They keep different threads busy, so they run together.
+ * With two for a step, the engine measures one page while Skia or the recogniser has another.
+ */
+const LANES: Step[][] = [["normalise", "crop"], ["draw"], ["draw"], ["turn"], ["turn"], ["encode"]];
 
-function nextIn(lane: Step[], { pages, problems }: Draft): DraftPage | undefined {
-  return pages.find(({ id, steps }) => lane.includes(steps[0]) && !problems[id]);
-}
+const taskOf = ({ id, steps }: DraftPage) => `${steps[0]} ${id}`;
 
-async function advance(ctx: Context, lane: Step[]): Promise<void> {
+async function advance(ctx: Context, page: DraftPage): Promise<void> {
   const store = draftStore(ctx);
-  const page = nextIn(lane, store.getState());
-  if (!page) return;
   try {
     await doNextStep(ctx, page).finally(() => mirrorDraft(ctx));
   } catch (error) {
@@ -29,24 +28,35 @@ async function advance(ctx: Context, lane: Step[]): Promise<void> {
   }
 }
 
-/** At each change of the draft, does what `next` gives, a piece at a time, until nothing is left. */
-function keepWorking(ctx: Context, next: () => (() => Promise<void>) | undefined): void {
+/** At each change of the draft, begins one piece of work after another until `begin` finds none. */
+function keepWorking(ctx: Context, begin: (draft: Draft) => Promise<void> | undefined): void {
+  const { getState, subscribe } = draftStore(ctx);
   let busy = false;
-  draftStore(ctx).subscribe(async () => {
+  subscribe(async () => {
     if (busy) return;
     busy = true;
-    for (let work = next(); work; work = next()) await work();
+    for (let work = begin(getState()); work; work = begin(getState())) await work;
     busy = false;
   });
 }
 
 /** From now on, each change of the draft sets the lanes going. */
 export function startWork(ctx: Context): void {
-  for (const lane of LANES) {
-    const work = () => advance(ctx, lane);
-    keepWorking(ctx, () => nextIn(lane, draftStore(ctx).getState()) && work);
+  const inHand = new Set<string>();
+  async function take(page: DraftPage) {
+    inHand.add(taskOf(page));
+    await advance(ctx, page);
+    inHand.delete(taskOf(page));
   }
-  keepWorking(ctx, () => nextReading(ctx));
+  for (const lane of LANES) {
+    keepWorking(ctx, ({ pages, problems }) => {
+      const next = pages.find(
+        (page) => lane.includes(page.steps[0]) && !problems[page.id] && !inHand.has(taskOf(page)),
+      );
+      return next && take(next);
+    });
+  }
+  keepWorking(ctx, (draft) => readNextPage(ctx, draft));
 }
 
 /** Takes up the pages on which work had stopped, by a failure or by a restart. */

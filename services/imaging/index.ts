@@ -3,6 +3,7 @@ export { composeCard } from "./card";
 export { drawPage, drawStrokes } from "./draw";
 export { encodeScan } from "./encode";
 export { layOut, type PageLayout } from "./layout";
+export { findPage, halvePhoto, measureLight } from "./measuring";
 export { colourAt, openPreview } from "./preview";
 export { INITIAL_RECIPE } from "./recipe";
 export { renderPage } from "./render";

@@ -1,11 +1,7 @@
 // How a page is lit. The engine measures it, and a shader divides it out.
 import { AlphaType, ColorType, Skia, type SkImage } from "@shopify/react-native-skia";
 
-import { Cancelled, explain, type Turn } from "@/core/jobs";
 import type { Lighting } from "@/types/calls/imaging";
-import type { Quad } from "@/types/geometry";
-
-import type { Context } from "../context";
 
 /** One white cell that is not bare paper: it leaves the photo as it is. */
 export const EVEN_LIGHT: Lighting = { width: 1, height: 1, cells: "////AA==", ink: 0 };
@@ -13,19 +9,6 @@ export const EVEN_LIGHT: Lighting = { width: 1, height: 1, cells: "////AA==", in
 export interface Light {
   image: SkImage;
   ink: number;
-}
-
-export async function measureLight(
-  { engine }: Context,
-  page: { path: string; corners: Quad | null },
-  turn?: Turn,
-): Promise<Lighting> {
-  try {
-    return await engine.call("measureLight", page, turn);
-  } catch (error) {
-    if (error instanceof Cancelled || explain(error).key === "errors.missingFile") throw error;
-    return EVEN_LIGHT;
-  }
 }
 
 /** The caller disposes of the image. */

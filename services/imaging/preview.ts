@@ -11,7 +11,8 @@ import { withScratch } from "../storage";
 import { bitmapTurns, loadImage } from "./bitmaps";
 import { drawPage } from "./draw";
 import { layOut } from "./layout";
-import { loadLight, measureLight } from "./light";
+import { loadLight } from "./light";
+import { measureLight, type Photo } from "./measuring";
 import type { Scene } from "./scene";
 
 /** A third of a 12 MP photo's memory, in which small print can still be read. */
@@ -24,26 +25,24 @@ const ONE_PIXEL = {
   alphaType: AlphaType.Unpremul,
 };
 
-interface Shot {
-  photoPath: string;
+interface Shot extends Photo {
   photoSize: Size;
   corners: Quad | null;
 }
 
 /** The scene serves every recipe with these corners. The caller closes it. */
-export function openPreview(
-  ctx: Context,
-  { photoPath, photoSize, corners }: Shot,
-  signal?: AbortSignal,
-): Promise<Scene> {
+export function openPreview(ctx: Context, shot: Shot, signal?: AbortSignal): Promise<Scene> {
   return withScratch(ctx, async (folder) => {
-    const turn = { priority: "screen", signal } as const;
-    const lighting = await bitmapTurns(ctx)(async () => {
-      await ctx.device.images.redraw(photoPath, `${folder}/copy.jpg`, COPY);
-      return measureLight(ctx, { path: photoPath, corners }, turn);
-    }, turn);
-    const photo = await loadImage(ctx, `${folder}/copy.jpg`);
-    return { photo, photoSize, light: loadLight(lighting) };
+    const [copy, turn] = [`${folder}/copy.jpg`, { priority: "screen", signal } as const];
+    const [lighting, copying] = [
+      measureLight(ctx, shot, shot.corners, turn),
+      bitmapTurns(ctx)(() => ctx.device.images.redraw(shot.photoPath, copy, COPY), turn),
+    ];
+    // The folder must outlast the copying, even if measuring fails.
+    await Promise.allSettled([lighting, copying]);
+    const [measured] = await Promise.all([lighting, copying]);
+    const photo = await loadImage(ctx, copy);
+    return { photo, photoSize: shot.photoSize, light: loadLight(measured) };
   });
 }
 

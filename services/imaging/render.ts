@@ -9,12 +9,12 @@ import { bitmapTurns, loadImage, sizeOf } from "./bitmaps";
 import { drawPage } from "./draw";
 import { drawInForeground } from "./foreground";
 import { layOut } from "./layout";
-import { EVEN_LIGHT, loadLight, measureLight } from "./light";
+import { EVEN_LIGHT, loadLight } from "./light";
+import { measureLight, type Photo } from "./measuring";
 import { writeDrawing } from "./offscreen";
 import { closeScene } from "./scene";
 
-interface PageOrder {
-  photoPath: string;
+interface PageOrder extends Photo {
   recipe: Recipe;
   to: string;
 }
@@ -29,13 +29,10 @@ async function writePage(ctx: Context, { photoPath, recipe, to }: PageOrder, lig
   return layout.size;
 }
 
-export function renderPage(ctx: Context, order: PageOrder, turn?: Turn): Promise<Size> {
-  const { photoPath, recipe } = order;
-  return bitmapTurns(ctx)(async () => {
-    const lighting =
-      recipe.filter === "original"
-        ? EVEN_LIGHT
-        : await measureLight(ctx, { path: photoPath, corners: recipe.corners }, turn);
-    return drawInForeground(ctx.device.system, () => writePage(ctx, order, lighting));
-  }, turn);
+export async function renderPage(ctx: Context, order: PageOrder, turn?: Turn): Promise<Size> {
+  const { filter, corners } = order.recipe;
+  const lighting =
+    filter === "original" ? EVEN_LIGHT : await measureLight(ctx, order, corners, turn);
+  const write = () => writePage(ctx, order, lighting);
+  return bitmapTurns(ctx)(() => drawInForeground(ctx.device.system, write), turn);
 }

@@ -11,6 +11,7 @@ CREATE TABLE draftPages (
   cleaned INTEGER NOT NULL,
   photoPath TEXT NOT NULL,
   photoSize TEXT,
+  halfPath TEXT,
   photoBytes INTEGER NOT NULL,
   recipe TEXT NOT NULL,
   chosen TEXT NOT NULL,

@@ -1,4 +1,4 @@
-import { createCanvas } from "@napi-rs/canvas";
+import { createCanvas, loadImage } from "@napi-rs/canvas";
 
 import { wholeQuad } from "@/core/geometry/quads";
 import {
@@ -137,6 +137,22 @@ test("a photo as wide as one of 48 MP is reduced before anything draws it", asyn
   await addShot(ctx, device.outside("wide.jpg", createCanvas(8000, 32).encodeSync("jpeg")));
 
   expect(await finishedPages(ctx, null)).toMatchObject([{ photoSize: { width: 3500 } }]);
+});
+
+test("a large photo is measured at half its size, and cropped in its own pixels", async () => {
+  const { ctx, device } = await startScanner();
+  const half = { corners: wholeQuad({ width: 100, height: 150 }), blurred: false };
+  const { call } = ctx.engine;
+  ctx.engine.call = jest.fn((name, ...rest) => (name === "findPage" ? half : call(name, ...rest)));
+  await addShot(ctx, device.outside("large.jpg", createCanvas(2000, 2400).encodeSync("jpeg")));
+
+  const [{ halfPath: path, drawing }] = await finishedPages(ctx, null);
+  expect(await loadImage(await ctx.files.read(path))).toMatchObject({ width: 1000 });
+  expect(drawing.size).toEqual({ width: 200, height: 300 });
+  expect(ctx.engine.call.mock.calls.slice(0, 2).map(([, input]) => input)).toEqual([
+    { path },
+    { path, corners: half.corners },
+  ]);
 });
 
 test("a scan stops at 100 pages, and one of them can still be retaken", async () => {
