@@ -7,7 +7,6 @@ import type { Job } from "@/types/jobs";
 
 import type { Context } from "../context";
 import type { Queries } from "../database";
-import { readExcerpt } from "../export";
 import type { Edition } from "../library";
 import {
   movePageContent,
@@ -15,11 +14,12 @@ import {
   readPageContent,
   writePageContent,
 } from "../pageContent";
-import { type Composed, composePdf } from "../pdf";
+import { composePdf } from "../pdf";
 import { requireSpace } from "../storage";
 import { writeThumbnail } from "../thumbnails";
 import { type Assembly, type Part, preparePart } from "./parts";
 import type { Source } from "./sources";
+import { readStored } from "./stored";
 
 type Heir = NonNullable<Part["heirOf"]> & Pick<Part, "page">;
 
@@ -39,27 +39,6 @@ async function checkLimits(ctx: Context, sources: Source[]): Promise<void> {
     ctx,
     sources.reduce((bytes, source) => bytes + share(source), 0),
   );
-}
-
-/** Each document's stored pages are read in one go, so that its fonts come only once. */
-async function readStored(ctx: Context, parts: Part[], scratch: string, job: Job) {
-  const composed = parts.map(({ page, stored }): Composed =>
-    stored ? { turn: stored.turn } : { picture: { ...page, sheet: page } },
-  );
-  const documents = [...new Set(parts.flatMap(({ stored }) => stored?.document ?? []))];
-  for (const [done, document] of documents.entries()) {
-    const own = parts.flatMap(({ stored }, at) =>
-      stored?.document === document ? { at, index: stored.index } : [],
-    );
-    const wanted = {
-      id: document.id,
-      pages: own.map(({ index }) => index),
-      folder: `${scratch}/${done}`,
-    };
-    const excerpt = await readExcerpt(ctx, wanted, stageOf(job, done, documents.length));
-    for (const { at, index } of own) composed[at].original = excerpt.get(index);
-  }
-  return composed;
 }
 
 async function inherit(ctx: Context, tx: Queries, { page, move, reread }: Heir, held: PageContent) {

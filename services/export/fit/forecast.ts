@@ -16,6 +16,9 @@ export interface Guess {
 /** By rung. */
 type Sizes = Map<number, number>;
 
+/** How many times as large a page is on one rung as on another. */
+type Change = (from: number, to: number) => number;
+
 /** The least that a rung weighs beside the one below it, so that none is passed over untried. */
 const STEP_UP = 1.12;
 
@@ -37,17 +40,17 @@ function spreadOut<Item>(sorted: Item[]): Item[] {
   return order;
 }
 
-/** The lesser of what the nearest known rungs above and below suggest, by a curve's proportions. */
-function sizeOn(rung: number, sizes: Sizes, change: (from: number, to: number) => number): number {
+/** The lesser of what the nearest known rungs above and below suggest. */
+function sizeOn(rung: number, sizes: Sizes, change: Change): number {
   const known = [...sizes].sort(([a], [b]) => Math.abs(a - rung) - Math.abs(b - rung));
   const nearest = [known.find(([from]) => from <= rung), known.find(([from]) => from >= rung)];
   return Math.min(...nearest.map((one) => (one ? one[1] * change(one[0], rung) : Infinity)));
 }
 
-const bySteps = (from: number, to: number) => (to > from ? STEP : STEP_UP) ** Math.abs(to - from);
+const bySteps: Change = (from, to) => (to > from ? STEP : STEP_UP) ** Math.abs(to - from);
 
 /** `weights` are those of the pages as they are stored. */
-export function createForecast(weights: number[], usualRung: number) {
+export function createForecast(weights: number[], rungs: number, usualRung: number) {
   const sizes = weights.map((): Sizes => new Map());
   const ratio = (a: number, b: number) => weights[a] / weights[b] || 1;
   const gap = (a: number, b: number) => Math.abs(Math.log(ratio(a, b)));
@@ -57,14 +60,16 @@ export function createForecast(weights: number[], usualRung: number) {
   /** The page that goes first on each rung, and shows how the rungs compare. */
   let pilot: number | undefined;
 
+  /** For each page that has been encoded, its size on every rung. */
+  const curves: number[][] = [];
+
+  function drawCurve(at: number, change: Change) {
+    curves[at] = Array.from({ length: rungs }, (_, rung) => sizeOn(rung, sizes[at], change));
+  }
+
   function bytesOf(at: number, rung: number): number {
     if (pilot === undefined) return Math.min(weights[at], USUAL_PAGE) * bySteps(usualRung, rung);
-    const [like, curve] = [likes[at], sizes[pilot]];
-    const asPilot = (from: number, to: number) =>
-      sizeOn(to, curve, bySteps) / sizeOn(from, curve, bySteps);
-    return (
-      clamp(ratio(at, like), 1 / MOST_UNLIKE, MOST_UNLIKE) * sizeOn(rung, sizes[like], asPilot)
-    );
+    return clamp(ratio(at, likes[at]), 1 / MOST_UNLIKE, MOST_UNLIKE) * curves[likes[at]][rung];
   }
 
   return {
@@ -87,6 +92,11 @@ export function createForecast(weights: number[], usualRung: number) {
       const isNearer = (page: number) => page === at || gap(page, at) < gap(page, likes[page]);
       likes = weights.map((_, page) => (pilot === undefined || isNearer(page) ? at : likes[page]));
       pilot ??= at;
+      drawCurve(pilot, bySteps);
+      const model = curves[pilot];
+      for (const page of at === pilot ? new Set(likes) : [at]) {
+        drawCurve(page, (from, to) => model[to] / model[from]);
+      }
     },
   };
 }

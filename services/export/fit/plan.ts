@@ -27,7 +27,8 @@ export function createPlanner(weights: Weight[][]) {
 
   /** Less than the file will take, which also has its text, its marks and its frame. */
   function weigh(plan: Plan<Weight>): number {
-    return total([...new Set(plan.flatMap((picture, at) => picture ?? weights[at]))]);
+    const kept = new Set(weights.filter((_, at) => !plan[at]).flat());
+    return plan.reduce((sum, picture) => sum + (picture?.bytes ?? 0), total([...kept]));
   }
 
   return {
@@ -36,8 +37,8 @@ export function createPlanner(weights: Weight[][]) {
     mayShrink: fairShare.map((bytes) => bytes > LIGHTEST_PICTURE),
 
     /**
-     * Plans that keep ever fewer pages as they are. A shared font goes only with the last page
-     * that uses it, so a page is charged first for none of it, then its share, then all.
+     * Plans that keep ever fewer pages as they are, from all that can be. A shared font goes only
+     * with the last page that uses it, so a page is charged for none of it, then its share, then all.
      */
     plansWith<Picture extends Weight>(pictures: Plan<Picture>): Plan<Picture>[] {
       const uncopiable = own.map((bytes) => (bytes < Infinity ? 0 : bytes));
@@ -56,10 +57,9 @@ export function createPlanner(weights: Weight[][]) {
       const improved = [...plan];
       const waste = ({ at, known }: Guess) => (better[at]?.known ? -1 : Number(known));
       const pictured = plan.filter((guess) => guess !== null);
+      pictured.sort((a, b) => waste(a) - waste(b) || b.bytes - a.bytes);
       let spare = room - weigh(plan);
-      for (const { at, bytes, known } of pictured.sort(
-        (a, b) => waste(a) - waste(b) || b.bytes - a.bytes,
-      )) {
+      for (const { at, bytes, known } of pictured) {
         const least = Math.min(better[at]?.bytes ?? Infinity, full[at]);
         const again = known && least < full[at] && !better[at]?.known;
         if (least - bytes > spare || (again && spare < CRUMBS * room)) continue;

@@ -14,7 +14,7 @@ const ERROR = { usual: 1.05, most: 1.25 };
 /** Where nothing fits, gives the smallest. If that would take long to make, it is only weighed. */
 export async function searchFit(tries: Tries, limit: number): Promise<Sized> {
   const { planner, rungs } = tries;
-  const forecast = createForecast(planner.fairShare, tries.usualRung);
+  const forecast = createForecast(planner.fairShare, rungs, tries.usualRung);
   const allOn = (rung: number) =>
     planner.mayShrink.map((may, at) => (may ? forecast.guess(at, rung) : null));
   /** What the file takes beside its pages: text, marks and dictionaries. */

@@ -7,9 +7,9 @@ import type { Rotation, Size } from "@/types/geometry";
 import type { Job } from "@/types/jobs";
 
 import { createFieldNamer, joinCatalogs, keptCatalog } from "./catalog";
+import { copyParts } from "./copyParts";
 import type { Origin, Original } from "./originals";
 import { followPages, putOutline } from "./outline";
-import { copyParts } from "./parts";
 import type { Context } from "../../context";
 import { rotationOf } from "../read/boxes";
 import { type ScanPage, startPdf } from "../write/newPdf";

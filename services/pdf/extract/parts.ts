@@ -1,14 +1,11 @@
-// Follows references to find, weigh and copy all that a page needs, and nothing else.
-import { PDFArray, PDFDict, PDFName, PDFNull, type PDFObject, PDFRef } from "pdf-lib";
-
-import type { Job } from "@/types/jobs";
+// Follows references to find and weigh all that a page needs, and nothing else.
+import { PDFDict, PDFName, type PDFObject, PDFRef } from "pdf-lib";
 
 import { drawingsOf, type Prune } from "./resources";
 import type { Reader } from "../read/reader";
 import { StoredStream } from "../read/source";
-import { dictOf, entry, itemsOf } from "../read/values";
-import { changed, type Entries, make } from "../write/objects";
-import type { Writer } from "../write/writer";
+import { entry, itemsOf } from "../read/values";
+import { changed, type Entries } from "../write/objects";
 
 /** An indirect object as it will be copied. */
 export interface Part {
@@ -24,21 +21,10 @@ export interface Part {
 export type Swaps = Map<PDFObject, PDFObject | null>;
 
 /** Each of these leads on to the whole document. */
-const ROOTED = ["Catalog", "Pages", "StructTreeRoot", "StructElem"].map(PDFName.of);
+const ROOTED = ["Catalog", "Pages", "Page", "StructTreeRoot", "StructElem"].map(PDFName.of);
 
 /** An editor's private data may hold every page again (14.5), and metadata their thumbnails. */
 const UNSEEN = { PieceInfo: undefined, Metadata: undefined };
-
-/** A copy whose references have gone through `swap`. */
-function mapRefs(object: PDFObject, swap: (ref: PDFRef) => PDFObject): PDFObject {
-  if (object instanceof PDFRef) return swap(object);
-  if (object instanceof PDFArray)
-    return make.obj(object.asArray().map((item) => mapRefs(item, swap)));
-  if (!(object instanceof PDFDict)) return object;
-  const copy = make.obj({});
-  for (const [key, value] of object.entries()) copy.set(key, mapRefs(value, swap));
-  return copy;
-}
 
 function refsIn(object: PDFObject): PDFRef[] {
   if (object instanceof PDFRef) return [object];
@@ -98,29 +84,4 @@ export function createGatherer(pdf: Reader, swaps: Swaps, prune: Prune): Gather 
     }
     return parts;
   };
-}
-
-/** `pages` holds the pages' new numbers. Gives a function that points a dictionary at the copies. */
-export async function copyParts(
-  pdf: Reader,
-  writer: Writer,
-  parts: Part[],
-  pages: Map<PDFRef, PDFRef>,
-  { onProgress }: Job,
-) {
-  const numbers = new Map(pages);
-  for (const { ref } of parts) numbers.set(ref, writer.reserve());
-  const renumber = <Given extends PDFObject>(object: Given) =>
-    mapRefs(object, (ref) => numbers.get(ref) ?? PDFNull) as Given;
-
-  for (const [done, { ref, object, stream }] of parts.entries()) {
-    await pdf.pace();
-    if (stream) onProgress?.({ done, total: parts.length });
-    const [copy, number] = [renumber(object), numbers.get(ref)];
-    const dict = dictOf(copy);
-    await (stream && dict
-      ? writer.putStream(dict, await pdf.raw(stream), number)
-      : writer.put(copy, number));
-  }
-  return renumber;
 }
