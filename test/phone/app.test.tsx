@@ -4,7 +4,7 @@ import path from "node:path";
 
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import Sqlite from "better-sqlite3";
-import { BackHandler } from "react-native";
+import { BackHandler, DeviceEventEmitter } from "react-native";
 
 import { android, filesBelow, folders, pathOf, storeIn } from "./doubles/handset";
 import { openWith, shareSheet, willPickDocument } from "./doubles/otherApps";
@@ -19,6 +19,8 @@ const NAME = "fax [7] पावती";
 const theirs = (name) =>
   storeIn(folders.storage, name, fs.readFileSync(`dev/public/samples/${name}`));
 const goBack = () => (android ? pressBack() : tap("Back"));
+const keyboard = (event) =>
+  act(async () => DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 300 } }));
 const nativeView = (name) => screen.queryByTestId(name, { includeHiddenElements: true });
 
 jest.setTimeout(300_000);
@@ -123,6 +125,17 @@ test("an import opens in the phone's reader, which hands over to the page list",
   }
 });
 
+test("the Viewer's bars give way to the keyboard while a search is typed", async () => {
+  launch();
+  await tap(/^Office papers/, "link");
+  await tap("Search");
+  await keyboard("keyboardDidShow");
+  await until(() => expect(screen.queryByText("Highlight")).toBeNull());
+  expect(screen.queryByLabelText("Go to page")).toBeNull();
+  await keyboard("keyboardDidHide");
+  await see("Highlight");
+});
+
 test("a file from another app opens, and a protected one is refused", async () => {
   launch();
   openWith(theirs("Protected.pdf"));
@@ -178,6 +191,29 @@ test("a crash in a tab, a screen or a dialog shows a way back", async () => {
   await tap("Try again");
   await see("Highlight");
   logging.mockRestore();
+});
+
+test("the shutter is disabled at 100 pages", async () => {
+  launch();
+  const { Providers } = require("@/app/Providers");
+  const { finishedPages } = require("@/services/draft");
+  const { draftPages, mirrorDraft } = require("@/services/draft/store");
+  await tap("Scan", "tab");
+  await tap("Take photo");
+  await see("Done");
+  const { ctx } = screen.UNSAFE_getByType(Providers).props;
+  const [first] = await finishedPages(ctx, null);
+  const copies = Array.from({ length: 98 }, (_, at) => ({ ...first, id: `${at}`, slot: `${at}` }));
+  await ctx.db.transaction((tx) => draftPages.insert(tx, copies));
+  await mirrorDraft(ctx);
+
+  await until(() => screen.getByText("99 pages"));
+  await tap("Take photo");
+  await until(() => screen.getByText(/^A scan holds at most 100 pages/));
+  await see("Done");
+  expect(screen.getByLabelText("Take photo")).toBeDisabled();
+  expect(screen.getByLabelText("Pick photos")).toBeDisabled();
+  await finishedPages(ctx, null);
 });
 
 test("the worklets of all those screens can run on the UI thread", () => {
