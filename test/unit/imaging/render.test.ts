@@ -57,15 +57,16 @@ describe("Enhance", () => {
     expect(page.share(near([136, 136, 136]), { x: 0, y: 0, w: 250, h: 15 })).toBeGreaterThan(0.95);
   });
 
-  test("keeps a pale logo that has no sharp edge", async () => {
+  test.each([
+    ["blue", [216, 230, 250]],
+    ["grey", [214, 214, 214]],
+  ])("keeps a pale %s logo that has no sharp edge", async (_, colour) => {
     function logo(pen) {
-      Object.assign(pen, { fillStyle: "#D8E6FA", filter: "blur(5px)" });
+      Object.assign(pen, { fillStyle: `rgb(${colour})`, filter: "blur(5px)" });
       pen.fillRect(80, 80, 80, 80);
     }
     const page = await render(shoot(logo));
-    expect(page.share(near([216, 230, 250], 16), { x: 105, y: 105, w: 30, h: 30 })).toBeGreaterThan(
-      0.9,
-    );
+    expect(page.share(near(colour, 16), { x: 105, y: 105, w: 30, h: 30 })).toBeGreaterThan(0.9);
   });
 
   test("darkens faint pencil", async () => {

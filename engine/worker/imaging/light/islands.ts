@@ -1,5 +1,5 @@
 // Finds pale print that has no edge sharp enough to cut along, such as a halftone logo or a smudged
-// stamp. It is a coloured hollow in the paper's light, while a shadow reaches in from the rim.
+// stamp. It is a hollow in the paper's light, while a shadow reaches in from the rim.
 import type { Size } from "@/types/geometry";
 
 import { dilate, type Plane, quantile, where } from "../../planes";
@@ -7,6 +7,9 @@ import { regionsOf } from "../regions";
 
 /** The least gap between a hollow's depths in two colours, outright and as a share. A dent is grey. */
 const COLOURED = { gap: 0.05, share: 0.5 };
+
+/** A grey hollow begins at the first depth. It is print, and no dent, if half of it passes the second. */
+const GREY = { shore: 0.06, middle: 0.11 };
 
 /** Shares of the page. A smaller hollow is a speck, and a larger one may be a second lamp's light. */
 const ISLAND = { smallest: 0.0003, largest: 0.03 };
@@ -39,14 +42,20 @@ function depthsOf(heights: Float32Array, { width, height }: Size): Float32Array 
 export function findIslands(colours: Float32Array[], grid: Size): Plane {
   const [red, green, blue] = colours.map((colour) => depthsOf(colour, grid));
   const deepest = (at: number) => Math.max(red[at], green[at], blue[at]);
-  const islands = where(grid, (at) => {
-    const gap = deepest(at) - Math.min(red[at], green[at], blue[at]);
-    return gap > Math.max(COLOURED.gap, COLOURED.share * deepest(at));
-  });
-  for (const cells of regionsOf(islands, grid)) {
-    const share = cells.length / islands.length;
-    const fits = share >= ISLAND.smallest && share <= ISLAND.largest;
-    if (!fits || quantile(cells.map(deepest), 0.5) > PALE) for (const at of cells) islands[at] = 0;
+  const shallowest = (at: number) => Math.min(red[at], green[at], blue[at]);
+  const isColoured = (at: number) =>
+    deepest(at) - shallowest(at) > Math.max(COLOURED.gap, COLOURED.share * deepest(at));
+
+  const islands = new Uint8Array(red.length);
+  function keepHollows(isHollow: (at: number) => boolean, leastDepth: number) {
+    for (const cells of regionsOf(where(grid, isHollow), grid)) {
+      const share = cells.length / islands.length;
+      if (share < ISLAND.smallest || share > ISLAND.largest) continue;
+      const depth = quantile(cells.map(deepest), 0.5);
+      if (depth > leastDepth && depth <= PALE) for (const at of cells) islands[at] = 1;
+    }
   }
+  keepHollows(isColoured, 0);
+  keepHollows((at) => shallowest(at) > GREY.shore, GREY.middle);
   return dilate(islands, grid, SHORE);
 }
