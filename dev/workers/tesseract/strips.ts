@@ -1,4 +1,6 @@
 // Cuts a page into strips of about equal ink, between its lines, so that several cores can read it.
+import { longerSide } from "@/core/geometry/sizes";
+
 import type { Grey, Rows } from "./grey";
 
 /** It is read with more rows than its own, where a cut runs through print. */
@@ -11,8 +13,11 @@ export interface Strip extends Rows {
 /** About ten words, so that even a short letter is shared between cores. */
 const STROKES_PER_STRIP = 2500;
 
-/** Shares of the page's height: how far a cut moves to find a gap, and a tall line. */
+/** How far a cut moves to find a gap, as a share of the page's height. */
 const REACH = 0.04;
+
+/** With this many strokes in a row, print is small: a line fits that share of the longer side. */
+const SMALL_PRINT = 80;
 const OVERLAP = 0.025;
 
 /** Rows of clear paper that Tesseract wants on either side of a cut. */
@@ -51,8 +56,11 @@ export function cutStrips(grey: Grey, most: number): Strip[] {
     return near.reduce((best, row) => (inkNear(row) < inkNear(best) ? row : best), even);
   });
 
-  const edges = [...new Set([0, ...cuts, height])].sort((a, b) => a - b);
-  const overlap = (row: number) => (inkNear(row) === 0 ? 0 : Math.round(OVERLAP * height));
+  const isSmallPrint = rows.some((strokes) => strokes >= SMALL_PRINT);
+  const safe = cuts.filter((row) => isSmallPrint || inkNear(row) === 0);
+  const edges = [...new Set([0, ...safe, height])].sort((a, b) => a - b);
+  const overlap = (row: number) =>
+    inkNear(row) === 0 ? 0 : Math.round(OVERLAP * longerSide(grey));
   return edges.slice(1).map((bottom, at) => {
     const top = edges[at];
     const [from, to] = [top - overlap(top), bottom + overlap(bottom)];
