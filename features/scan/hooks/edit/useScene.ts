@@ -10,16 +10,17 @@ type SceneState =
   | { status: "failed"; error: unknown; retry(): void }
   | { status: "ready"; scene: Scene };
 
-export function useScene({ photoPath, photoSize, recipe: { corners } }: DraftPage): SceneState {
+export function useScene({ photoPath, halfPath, photoSize, recipe }: DraftPage): SceneState {
+  const { corners } = recipe;
   const ctx = useApp();
   const [tries, setTries] = useState(0);
   const [loaded, setLoaded] = useState<{ key: string; state: SceneState }>();
-  const key = JSON.stringify([photoPath, photoSize, corners, tries]);
+  const key = JSON.stringify([photoPath, halfPath, photoSize, corners, tries]);
 
   const load = useEffectEvent((signal: AbortSignal) => {
     if (!photoSize) return;
     const show = (state: SceneState) => signal.aborted || setLoaded({ key, state });
-    openPreview(ctx, { photoPath, photoSize, corners }, signal).then(
+    openPreview(ctx, { photoPath, halfPath, photoSize, corners }, signal).then(
       (scene) => {
         if (signal.aborted) return closeScene(scene);
         signal.addEventListener("abort", () => closeScene(scene));
