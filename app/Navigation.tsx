@@ -4,6 +4,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ComponentType, useState } from "react";
 
+import { withdrawOffer } from "@/components/overlay";
 import { backupScreens } from "@/features/backup";
 import { filesScreens, IncomingFiles } from "@/features/files";
 import { pagesScreens } from "@/features/pages";
@@ -56,6 +57,7 @@ export function Navigation() {
     <NavigationContainer
       theme={theme}
       documentTitle={{ enabled: false }}
+      onStateChange={withdrawOffer}
       onReady={() => setReady(true)}
     >
       <Stack.Navigator

@@ -6,4 +6,4 @@ export { OverlayHost } from "./OverlayHost";
 export { withProgress } from "./progress";
 export { attempt, confirm, inform } from "./questions";
 export { Sheet } from "./Sheet";
-export { hideToast, present, toast } from "./store";
+export { present, toast, withdrawOffer } from "./store";

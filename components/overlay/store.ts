@@ -46,3 +46,8 @@ export function toast(text: string, action?: ToastAction): void {
 export function hideToast(): void {
   useOverlay.setState({ toast: null });
 }
+
+/** A toast's action belongs to the screen that offered it, and would cover the next one's tools. */
+export function withdrawOffer(): void {
+  if (useOverlay.getState().toast?.action) hideToast();
+}

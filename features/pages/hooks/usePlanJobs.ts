@@ -4,7 +4,7 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { askToDiscard } from "@/components/dialogs";
-import { attempt, confirm, hideToast, toast, withProgress } from "@/components/overlay";
+import { attempt, confirm, toast, withProgress } from "@/components/overlay";
 import { useApp } from "@/hooks/useApp";
 import { useOneAtATime } from "@/hooks/useOneAtATime";
 import { discardDraft } from "@/services/draft";
@@ -24,7 +24,6 @@ export function usePlanJobs(document: Document, changed: boolean) {
     if (saved.current) return navigation.dispatch(data.action);
     void (async () => {
       if (changed && !(await askToDiscard(t("pages.discardText")))) return;
-      hideToast();
       navigation.dispatch(data.action);
       await attempt(() => discardDraft(ctx, document.id));
     })();

@@ -5,7 +5,7 @@ import { FlatHeader } from "@/components/FlatHeader";
 import { Footer } from "@/components/Footer";
 import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
-import { attempt, hideToast, toast } from "@/components/overlay";
+import { attempt, toast } from "@/components/overlay";
 import { PageGrid, type Tile, useDraftTile, useSheetLabels } from "@/components/pageGrid";
 import { Screen } from "@/components/Screen";
 import { useApp } from "@/hooks/useApp";
@@ -35,7 +35,6 @@ export function ReviewScreen({ navigation }: ScreenProps<"Review">) {
   const addMore = {
     label: t("pages.add"),
     onPress() {
-      hideToast();
       navigation.popTo("Tabs", { screen: "Scan" });
     },
   };
