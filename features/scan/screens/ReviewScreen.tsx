@@ -34,9 +34,7 @@ export function ReviewScreen({ navigation }: ScreenProps<"Review">) {
 
   const addMore = {
     label: t("pages.add"),
-    onPress() {
-      navigation.popTo("Tabs", { screen: "Scan" });
-    },
+    onPress: () => navigation.popTo("Tabs", { screen: "Scan" }),
   };
 
   async function remove(id: string) {
