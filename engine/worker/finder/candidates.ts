@@ -44,7 +44,7 @@ function coincide(a: Line, b: Line): boolean {
   return Math.abs(distanceAcross(b, a)) < 3 && Math.abs(turnBetween(a, b)) < 0.02;
 }
 
-function findTracks(scene: Scene): Track[] {
+export function findTracks(scene: Scene): Track[] {
   const heart = heartOf(scene);
   const clockwise = (line: Line) =>
     distanceAcross(line, heart) > 0 ? line : { ...line, dx: -line.dx, dy: -line.dy };
@@ -71,8 +71,7 @@ function guessInside(track: Track, from: number, to: number): number {
 }
 
 /** The best quads, and last the whole photo, which always stands. */
-export function findCandidates(scene: Scene): Candidate[] {
-  const tracks = findTracks(scene);
+export function findCandidates(scene: Scene, tracks: Track[]): Candidate[] {
   const corners = tracks.map((a) => tracks.map((b) => cornerBetween(a.line, b.line, scene)));
   const next = corners.map((row) => row.flatMap((corner, b) => (corner ? [b] : [])));
 

@@ -1,5 +1,5 @@
 // Judges each shortlisted quad by what it holds and what it leaves out, and takes one.
-import type { Candidate } from "./candidates";
+import { type Candidate, findCandidates, findTracks } from "./candidates";
 import { spanInside, turnBetween } from "./line";
 import { type Plane, planeOf, valueAt } from "./plane";
 import { judgePrint } from "./printed";
@@ -34,10 +34,10 @@ function runningTotals({ data }: Plane): Float64Array {
   return totals;
 }
 
-export function chooseCandidate(
-  { subject, sheet, marks }: Scene,
-  candidates: Candidate[],
-): Candidate {
+export function chooseCandidate(scene: Scene): Candidate {
+  const { subject, sheet, marks } = scene;
+  const all = findTracks(scene);
+  const candidates = findCandidates(scene, all);
   const inkTotals = runningTotals(subject);
   const allInk = inkTotals[subject.data.length];
   const markTotals = runningTotals(marks);
@@ -63,7 +63,7 @@ export function chooseCandidate(
       (WEIGHT.lostMarks * (allMarks - marked)) / (allMarks + SPARE_CELLS) +
       WEIGHT.taper * (taper(0) + taper(1)) +
       WEIGHT.frames[tracks.filter((track) => track.isFrame).length];
-    return { tracks, area, score: score + inside + judgePrint(tracks) };
+    return { tracks, area, score: score + inside + judgePrint(tracks, all) };
   }
 
   const [best, ...rivals] = candidates.map(judge).sort((a, b) => b.score - a.score);

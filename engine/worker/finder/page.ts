@@ -3,7 +3,6 @@ import { mapQuad, wholeQuad } from "@/core/geometry/quads";
 import type { Quad } from "@/types/geometry";
 
 import { isBlurred } from "./blur";
-import { findCandidates } from "./candidates";
 import { chooseCandidate } from "./choice";
 import { isFlatCopy } from "./flatCopy";
 import { levelCorners } from "./level";
@@ -22,7 +21,7 @@ function fromTop(sides: Line[]): Line[] {
 function findCorners(pixels: ImageData, light: Plane): Quad | null {
   const writing = findWriting(light);
   const scene = surveyScene(pixels, writing);
-  const { tracks } = chooseCandidate(scene, findCandidates(scene));
+  const { tracks } = chooseCandidate(scene);
   const isFrame = tracks.map((track) => track.isFrame);
   if (isFrame.every(Boolean)) return null;
 

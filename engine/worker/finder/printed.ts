@@ -1,6 +1,7 @@
 // Looks for signs that a quad's sides are printed on the page, so that a crop would cut the page.
 import type { Point } from "@/types/geometry";
 
+import { annexeShare } from "./annexe";
 import { cornersOf, distanceAlong } from "./line";
 import { bindingShare, runsOnAfter, runsOnBefore } from "./side";
 import { lengthWith, type Track } from "./track";
@@ -17,6 +18,8 @@ const WEIGHT = {
   ornament: -4,
   /** A dark band with pale letters, along which the neighbouring sides run on. */
   heading: -2,
+  /** One with no letters, around which they close. */
+  annexe: -3,
 };
 
 /** A short title has about this many lettered cells for each cell of the band's length. */
@@ -37,8 +40,8 @@ function measureSide(track: Track, start: Point, end: Point) {
   };
 }
 
-/** From 0 down. */
-export function judgePrint(tracks: Track[]): number {
+/** From 0 down. `all` are the scene's tracks. */
+export function judgePrint(tracks: Track[], all: Track[]): number {
   const corners = cornersOf(tracks.map(({ line }) => line));
   const sides = tracks.map((track, at) =>
     track.isFrame ? PHOTO_SIDE : measureSide(track, corners[at], corners[(at + 1) % 4]),
@@ -52,7 +55,8 @@ export function judgePrint(tracks: Track[]): number {
   sides.forEach((side, at) => {
     const runOn = (sides[(at + 3) % 4].after + sides[(at + 1) % 4].before) / 2;
     const stripe = Math.min(WEIGHT.outerStripe * side.outer, WEIGHT.innerStripe * side.inner);
-    const print = stripe + WEIGHT.heading * side.title * runOn;
+    const annexe = annexeShare(tracks[(at + 3) % 4], tracks[at], tracks[(at + 1) % 4], all);
+    const print = stripe + WEIGHT.heading * side.title * runOn + WEIGHT.annexe * annexe ** 2;
     score += side === bound ? (1 - side.binding) * print : print + WEIGHT.ornament * side.binding;
   });
   return score;

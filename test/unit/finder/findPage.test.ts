@@ -59,6 +59,11 @@ test.each([
   ["a page with a printed table", () => invoice({ under: printedTable }), {}],
   ["a page with a printed frame", () => invoice({ under: printedFrame }), {}],
   ["a page with a dark band up to its edge", banded, {}],
+  [
+    "a page whose dark band has no title",
+    () => invoice({ under: box("#16202C", 0, 858, 840, 330) }),
+    { table: "#D8D2C8" },
+  ],
   ["a folded letter", () => invoice({ under: box("#E4E4E4", 0, 594, 840, 594) }), {}],
   ["a blank sheet", () => picture(840, 1188, "white"), { table: "#222", tilt: -7 }],
   ["a card", card, {}],
