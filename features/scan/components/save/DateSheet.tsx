@@ -11,7 +11,6 @@ import { Calendar } from "./Calendar";
 
 export function DateSheet({ initial, onClose }: { initial: Date; onClose(date?: Date): void }) {
   const { t } = useTranslation();
-
   const format = useFormat();
   const [day, setDay] = useState(initial);
   const [hours, setHours] = useState(initial.getHours());
