@@ -8,6 +8,8 @@ import { fileSize } from "../../storage";
 
 /** Holds most objects, and often their neighbours too. */
 const WINDOW_BYTES = 4096;
+/** In a small file the pages lie close together, so a window reaches this far to either side. */
+const SMALL_FILE = { bytes: 8 * 1024 * 1024, reach: 64 * 1024 };
 /** Enough to go back and forth between the cross-references and the objects. */
 const WINDOWS_KEPT = 8;
 /** No sound dictionary or array is longer; a string that is never closed would be. */
@@ -35,6 +37,7 @@ export type Stored = PDFObject | StoredStream;
 
 export async function openSource(files: FileStore, path: string, pace: Source["pace"]) {
   const size = await fileSize(files, path);
+  const reach = size <= SMALL_FILE.bytes ? SMALL_FILE.reach : 0;
   const windows: { start: number; bytes: Uint8Array }[] = [];
 
   const source: Source = {
@@ -48,13 +51,13 @@ export async function openSource(files: FileStore, path: string, pace: Source["p
         ({ start, bytes }) => start <= offset && end <= start + bytes.length,
       );
       if (held) return held.bytes.subarray(offset - held.start, end - held.start);
-      const bytes = await files.read(path, {
-        offset,
-        length: Math.max(end - offset, WINDOW_BYTES),
-      });
-      if (bytes.length <= WINDOW_BYTES) windows.unshift({ start: offset, bytes });
+      const start = Math.max(0, offset - reach);
+      const usualEnd = offset + WINDOW_BYTES + reach;
+      const range = { offset: start, length: Math.max(end, usualEnd) - start };
+      const bytes = await files.read(path, range);
+      if (end <= usualEnd) windows.unshift({ start, bytes });
       windows.splice(WINDOWS_KEPT);
-      return bytes.subarray(0, end - offset);
+      return bytes.subarray(offset - start, end - start);
     },
     async parse(offset, take) {
       for (let length = WINDOW_BYTES / 8; length <= MAX_OBJECT_BYTES; length *= 8) {
