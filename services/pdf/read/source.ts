@@ -8,8 +8,11 @@ import { fileSize } from "../../storage";
 
 /** Holds most objects, and often their neighbours too. */
 const WINDOW_BYTES = 4096;
-/** In a small file the pages lie close together, so a window reaches this far to either side. */
-const SMALL_FILE = { bytes: 8 * 1024 * 1024, reach: 64 * 1024 };
+/**
+ * A job that needs this many reads is going through the pages. In a small file they lie close
+ * together, so from then on a window reaches this far to either side.
+ */
+const SWEEP = { reads: 16, fileBytes: 8 * 1024 * 1024, reach: 64 * 1024 };
 /** Enough to go back and forth between the cross-references and the objects. */
 const WINDOWS_KEPT = 8;
 /** No sound dictionary or array is longer; a string that is never closed would be. */
@@ -37,7 +40,7 @@ export type Stored = PDFObject | StoredStream;
 
 export async function openSource(files: FileStore, path: string, pace: Source["pace"]) {
   const size = await fileSize(files, path);
-  const reach = size <= SMALL_FILE.bytes ? SMALL_FILE.reach : 0;
+  let reads = 0;
   const windows: { start: number; bytes: Uint8Array }[] = [];
 
   const source: Source = {
@@ -51,6 +54,7 @@ export async function openSource(files: FileStore, path: string, pace: Source["p
         ({ start, bytes }) => start <= offset && end <= start + bytes.length,
       );
       if (held) return held.bytes.subarray(offset - held.start, end - held.start);
+      const reach = ++reads > SWEEP.reads && size <= SWEEP.fileBytes ? SWEEP.reach : 0;
       const start = Math.max(0, offset - reach);
       const usualEnd = offset + WINDOW_BYTES + reach;
       const range = { offset: start, length: Math.max(end, usualEnd) - start };
